@@ -1,0 +1,193 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+const TEST_FILES = ["tests/**", "e2e/**"];
+
+const SERVER_IMPORT = {
+  regex: "^(@/|(\\.\\./)+)server/",
+  message: "The app imports no server code. Use the generated types in api/.",
+};
+const DEV_IMPORT = {
+  regex: "^(@/|\\./|(\\.\\./)+)(dev|tests|e2e|bench)/",
+  message: "Only dev/, tests/, e2e/ and bench/ may import development code.",
+};
+const NATIVE_ADAPTER_IMPORT = {
+  regex: "^(@/platform|\\.)/native/",
+  message: "Get native adapters from useServices() or as a parameter.",
+};
+const PARENT_IMPORT = {
+  regex: "^\\.\\./",
+  message: "Use the @/ alias, which the import direction rules check.",
+};
+const REACT_IMPORT = {
+  regex: "^react($|/|-dom|-native($|/)|-i18next)|^@tanstack/react-|^expo-router",
+  message: "model/, store/, sync/ and api/ import no React.",
+};
+const IO_IMPORT = {
+  regex: "^(expo|@expo/|@react-native|react-native-|axios|drizzle-orm|node:)",
+  message: "model/ imports no I/O library.",
+};
+const PLATFORM_VALUE_IMPORT = {
+  regex: "^@/platform/",
+  allowTypeImports: true,
+  message: "Only types may be imported from platform/ here.",
+};
+
+const APP_RESTRICTIONS = [SERVER_IMPORT, DEV_IMPORT, NATIVE_ADAPTER_IMPORT, PARENT_IMPORT];
+
+function restrictLayers(...directories) {
+  return {
+    regex: `^@/(${directories.join("|")})/`,
+    message: "Imports run one way: app → components, hooks → sync → store, api → model.",
+  };
+}
+
+/** A later entry replaces the patterns of an earlier one that matches the same file. */
+function restrictImports(files, patterns) {
+  return { files, rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] } };
+}
+
+const UI_LAYERS = ["app", "components", "hooks"];
+
+const importDirectionConfigs = [
+  restrictImports(["**/*.{ts,tsx}"], APP_RESTRICTIONS),
+  restrictImports(["{dev,tests,e2e,bench}/**/*.{ts,tsx}"], [SERVER_IMPORT]),
+  restrictImports(["index.ts"], [SERVER_IMPORT, DEV_IMPORT]),
+  restrictImports(
+    ["{components,hooks}/**/*.{ts,tsx}"],
+    [...APP_RESTRICTIONS, restrictLayers("app")],
+  ),
+  restrictImports(
+    ["platform/**/*.{ts,tsx}"],
+    [...APP_RESTRICTIONS, restrictLayers(...UI_LAYERS, "sync")],
+  ),
+  restrictImports(
+    ["platform/native/**/*.{ts,tsx}"],
+    [SERVER_IMPORT, DEV_IMPORT, PARENT_IMPORT, restrictLayers(...UI_LAYERS, "sync")],
+  ),
+  restrictImports(
+    ["sync/**/*.ts"],
+    [...APP_RESTRICTIONS, REACT_IMPORT, PLATFORM_VALUE_IMPORT, restrictLayers(...UI_LAYERS)],
+  ),
+  restrictImports(
+    ["store/**/*.ts"],
+    [
+      ...APP_RESTRICTIONS,
+      REACT_IMPORT,
+      PLATFORM_VALUE_IMPORT,
+      restrictLayers(...UI_LAYERS, "sync", "api"),
+    ],
+  ),
+  restrictImports(
+    ["api/**/*.ts"],
+    [
+      ...APP_RESTRICTIONS,
+      REACT_IMPORT,
+      PLATFORM_VALUE_IMPORT,
+      restrictLayers(...UI_LAYERS, "sync", "store"),
+    ],
+  ),
+  restrictImports(
+    ["model/**/*.ts"],
+    [
+      ...APP_RESTRICTIONS,
+      REACT_IMPORT,
+      IO_IMPORT,
+      restrictLayers(...UI_LAYERS, "sync", "store", "api", "platform"),
+    ],
+  ),
+];
+
+const HERMES_MESSAGE = "Hermes, the JavaScript engine on the phone, does not implement this API.";
+
+const hermesConfig = {
+  files: ["index.ts", "{app,components,hooks,model,store,sync,api,platform,constants,locales}/**"],
+  rules: {
+    "no-restricted-properties": [
+      "error",
+      ...[
+        { property: "toSorted" },
+        { object: "Object", property: "groupBy" },
+        { object: "Map", property: "groupBy" },
+        { object: "Array", property: "fromAsync" },
+        ...[
+          "DisplayNames",
+          "DurationFormat",
+          "ListFormat",
+          "Locale",
+          "RelativeTimeFormat",
+          "Segmenter",
+        ].map((property) => ({ object: "Intl", property })),
+      ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+    ],
+    "no-restricted-globals": [
+      "error",
+      ...["Buffer", "crypto", "document", "localStorage"].map((name) => ({
+        name,
+        message: HERMES_MESSAGE,
+      })),
+      { name: "__DEV__", message: "Development behaviour belongs in dev/." },
+    ],
+  },
+};
+
+const COLOR_PATTERN = "/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i";
+const COLOR_MESSAGE = "Take colours from constants/theme.ts.";
+
+const colorConfig = {
+  files: ["{app,components}/**"],
+  rules: {
+    "no-restricted-syntax": [
+      "error",
+      { selector: `Literal[value=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
+      { selector: `TemplateElement[value.raw=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
+      {
+        selector: "Property[key.name=/color$/i] > Literal[value=/^(white|black)$/]",
+        message: COLOR_MESSAGE,
+      },
+    ],
+  },
+};
+
+module.exports = defineConfig([
+  globalIgnores([
+    "server/",
+    "android/",
+    "ios/",
+    "**/dist/",
+    "**/.expo/",
+    "**/expo-env.d.ts",
+    "dev/public/",
+    "coverage/",
+    "playwright-report/",
+    "test-results/",
+    "api/schema.d.ts",
+  ]),
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      // These rules parse every imported package, which is slow, and tsc reports the same errors.
+      "import/export": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+    },
+  },
+  {
+    // A jest.mock factory is hoisted above the imports, so it has to use require.
+    files: ["tests/**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  importDirectionConfigs,
+  hermesConfig,
+  colorConfig,
+]);

@@ -1,0 +1,24 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+import type { SqliteConnection, SqlValue } from "@/store/sqlite-connection";
+
+const DATABASE_NAME = "yashiro.db";
+
+export async function openSqlite(): Promise<SqliteConnection> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  return {
+    executeScript: (sql) => database.execAsync(sql),
+    async executeStatement(sql, parameters) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        // Raw rows keep both columns of a join when they have the same name.
+        const result =
+          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        return await result.getAllAsync();
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+    close: () => database.closeAsync(),
+  };
+}
