@@ -1,0 +1,43 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+/** Packages that publish only ES modules, which Jest has to transform. */
+const ESM_PACKAGES = ["p-limit", "yocto-queue"].join("|");
+
+const sharedConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/", "<rootDir>/dist/"],
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+  ),
+};
+
+const nodeProject = {
+  ...sharedConfig,
+  displayName: "node",
+  testEnvironment: "node",
+  testMatch: ["<rootDir>/tests/{model,store,sync,api,dev,bench}/**/*.test.ts"],
+  transform: {
+    "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", platform: "ios", isServer: true } }],
+  },
+  setupFilesAfterEnv: ["<rootDir>/tests/support/setup-temporary-files.ts"],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/tests/{screens,components,hooks,platform}/**/*.test.{ts,tsx}"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/setup-temporary-files.ts",
+      "<rootDir>/tests/support/setup-native-modules.ts",
+    ],
+  };
+}
+
+module.exports = {
+  // The first screen test of a file transforms and loads the whole app.
+  testTimeout: 120_000,
+  projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
+};

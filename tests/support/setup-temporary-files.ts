@@ -1,0 +1,3 @@
+import { removeTemporaryDirectories } from "./temporary-files";
+
+afterAll(removeTemporaryDirectories);
