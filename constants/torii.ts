@@ -1,0 +1,6 @@
+/** The app's mark, as the path of a square SVG view box. */
+export const TORII_VIEW_BOX_SIZE = 24;
+
+export const TORII_PATH =
+  "M1.4 3.4Q12 5.8 22.6 3.4L21.8 6.7Q20 7.1 18 7.3L18.2 9.6H21V11.8H18.3L19 21.4H16.1L15.7 11.8H8.3L7.9 21.4H5L5.7 11.8H3V9.6H5.8L6 7.3Q4 7.1 2.2 6.7Z" +
+  "M8.5 7.5L8.4 9.6H11V7.6ZM13 7.6V9.6H15.6L15.5 7.5Z";

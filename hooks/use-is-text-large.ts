@@ -1,0 +1,10 @@
+import { useWindowDimensions } from "react-native";
+
+/** The least window width, in points at the default text size, that fits text in two columns. */
+const MIN_TWO_COLUMN_WIDTH = 300;
+
+/** True when the system's text size is so large that side-by-side texts should stack. */
+export function useIsTextLarge(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+}

@@ -1,0 +1,25 @@
+import type { Bounds, Coordinates } from "@/model/geo";
+
+export type PinStatus = "visited" | "saved" | "unvisited";
+
+export type ShrineMarker = Coordinates & {
+  kind: "shrine";
+  /** The shrine's id. */
+  id: string;
+  status: PinStatus;
+  label: string;
+};
+
+export type ClusterMarker = Coordinates & {
+  kind: "cluster";
+  id: string;
+  status: PinStatus;
+  shrineCount: number;
+};
+
+export type MapMarker = ShrineMarker | ClusterMarker;
+
+export type MapCamera = { center: Coordinates; zoom: number } | { bounds: Bounds };
+
+/** At `zoom` the world is 512 × 2^zoom points wide. */
+export type MapViewport = { center: Coordinates; bounds: Bounds; zoom: number };

@@ -1,0 +1,74 @@
+import { Mutex } from "async-mutex";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+
+import { applyMigrations } from "@/store/migrations/apply-migrations";
+import { MIGRATIONS } from "@/store/migrations/migration-list";
+import type { SqliteConnection } from "@/store/sqlite-connection";
+import { runTransaction } from "@/store/transaction";
+
+export type QueryBuilder = SqliteRemoteDatabase;
+
+/**
+ * Says who reacts to a commit. Screens reload after all but "internal" (drafts, staging tables),
+ * and "userEdit" also starts a sync.
+ */
+export type WriteKind = "userEdit" | "sync" | "catalogue" | "internal";
+
+export type Database = {
+  /** For SELECT only. It waits for an open transaction, so never use it inside `write`. */
+  reader: QueryBuilder;
+  /** Runs `callback` in a transaction that is rolled back if it throws. */
+  write<Result>(
+    kind: WriteKind,
+    callback: (transaction: QueryBuilder) => Promise<Result>,
+  ): Promise<Result>;
+  /** Calls `listener` after each commit. Returns the function that unsubscribes. */
+  subscribe(listener: (kind: WriteKind) => void): () => void;
+  close(): Promise<void>;
+};
+
+function createQueryBuilder(executeStatement: SqliteConnection["executeStatement"]): QueryBuilder {
+  return drizzle(async (sql, parameters, method) => {
+    const rows = await executeStatement(sql, parameters);
+    // For "get" Drizzle expects the first row, or undefined, in place of the row list.
+    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+  });
+}
+
+/**
+ * Migrates `connection` and wraps it. A mutex orders all access, because statements on one
+ * connection would otherwise join, or read from, another caller's open transaction.
+ */
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  try {
+    await connection.executeScript("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;");
+    await applyMigrations(connection, MIGRATIONS);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  const listeners = new Set<(kind: WriteKind) => void>();
+  const writer = createQueryBuilder((sql, parameters) =>
+    connection.executeStatement(sql, parameters),
+  );
+
+  return {
+    reader: createQueryBuilder((sql, parameters) =>
+      mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
+    ),
+    async write(kind, callback) {
+      const result = await mutex.runExclusive(() =>
+        runTransaction(connection, () => callback(writer)),
+      );
+      listeners.forEach((listener) => listener(kind));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
