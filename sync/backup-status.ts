@@ -1,0 +1,32 @@
+import type { SyncFailureCause } from "@/model/sync";
+
+export type BackupState =
+  "signedOut" | "sessionExpired" | "idle" | "syncing" | "waitingToRetry" | "offline";
+
+/** A pull has no total, because the server does not announce one. */
+export type SyncProgress =
+  | { phase: "pulling"; completedCount: number }
+  | { phase: "pushing" | "downloading"; completedCount: number; totalCount: number };
+
+/** Why the last run stopped early. */
+export type SyncInterruption = "unreachable" | "diskFull";
+
+export type BackupStatus = {
+  state: BackupState;
+  /** Null when signed out. It stays set when the session has expired. */
+  email: string | null;
+  /** Set while `state` is "syncing". */
+  progress: SyncProgress | null;
+  /** Set while `state` is "waitingToRetry". */
+  interruption: SyncInterruption | null;
+  /** Null once the timed retries are used up; the next trigger then starts a run. */
+  nextRetryAt: number | null;
+  pendingCount: number;
+  failedCount: number;
+  /** The cause of one of the failed items. */
+  failureCause: SyncFailureCause | null;
+  /** Restored photos that still wait for their download. */
+  pendingDownloadCount: number;
+  /** When a run last left nothing pending or failed. */
+  lastBackupAt: number | null;
+};
