@@ -1,0 +1,35 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import type { Logger } from "pino";
+import { OperatorError } from "../operator-error.js";
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Opens a pool and checks that PostgreSQL answers. Close it with `database.$client.end()`. */
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An "error" event with no listener ends the process. The pool listens only to idle clients, and
+  // the query of a client in use rejects with the same error.
+  pool.on("error", (error) => logger.warn({ err: error }, "An idle database connection failed"));
+  pool.on("connect", (client) => client.on("error", () => {}));
+
+  try {
+    await pool.query("select 1");
+  } catch (error) {
+    await pool.end();
+    const { host, pathname } = new URL(databaseUrl);
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at ${host}${pathname} (${message || code}). Start it, or set DATABASE_URL.`,
+    );
+  }
+  return drizzle(pool);
+}

@@ -1,0 +1,4 @@
+import { healthRoutes } from "./health/health-routes.js";
+import type { Route } from "./http/route.js";
+
+export const routes: Route[] = [...healthRoutes];
