@@ -1,0 +1,100 @@
+import type { CatalogueShrine, Prefecture } from "@/model/catalogue";
+import {
+  isHiragana,
+  normalizeSearchText,
+  romanizeKana,
+  splitWords,
+  unifyParticles,
+} from "@/model/search/normalize-search-text";
+import { createSearchPatterns } from "@/model/search/search-patterns";
+import { createSearchTerms, joinSearchTerms, TERM_START } from "@/model/search/search-terms";
+
+/** A part of the text, which a shrine has to match by name or by area. */
+export type SearchToken = { namePatterns: string[]; areaPatterns: string[] };
+
+const MAX_WORD_COUNT = 6;
+const MAX_SPLIT_LENGTH = 24;
+
+const FILLER_WORD =
+  /^(shr(i(n(es?)?)?)?|grand|shinto|the|in|at|of|near|city|town|ward|prefecture|shi|ku|ken|fu)$/;
+/** People often type the wrong one of these, as in "Meiji Jinja" for Meiji Jingu. */
+const SHRINE_TYPE_SUFFIX = /(神社|神宮|大社|じんじゃ|じんぐう|たいしゃ|jinja|jingu|taisha)$/;
+const FULL_SIZE_KANA = "あいうえおつやゆよ";
+const SMALL_KANA = "ぁぃぅぇぉっゃゅょ";
+
+/** Returns a shrine's prefecture, municipality and address as terms, in both scripts. */
+export function createAreaTerms(
+  shrine: CatalogueShrine,
+  prefecture: Prefecture | undefined,
+  createTerms: typeof createSearchTerms,
+): string {
+  const names = [prefecture?.nameEn, shrine.municipalityEn, shrine.addressEn].flatMap(
+    (name) => name?.split(/[\s,]+/) ?? [],
+  );
+  const address = unifyParticles(normalizeSearchText(shrine.address));
+  return joinSearchTerms([address, ...[shrine.municipality, ...names].flatMap(createTerms)]);
+}
+
+function createToken(word: string): SearchToken {
+  const namePatterns = createSearchPatterns(word);
+  const romaji = isHiragana(word) ? romanizeKana(word) : word;
+  // A Latin area name matches from its start; a Japanese one anywhere in the address.
+  const areaPatterns = /^[a-z]/.test(romaji)
+    ? createSearchPatterns(romaji).map((pattern) => TERM_START + pattern)
+    : namePatterns;
+  return { namePatterns, areaPatterns: isHiragana(word) ? [...areaPatterns, word] : areaPatterns };
+}
+
+function getMinWordLength(word: string): number {
+  if (/^[a-z]/.test(word)) return 4;
+  return isHiragana(word) ? 3 : 2;
+}
+
+function isLongEnough(word: string): boolean {
+  return word.length >= getMinWordLength(word);
+}
+
+/** Returns each way to read unspaced text as two words, such as 鎌倉八幡 or 鎌倉の八幡. */
+function splitInTwo(text: string): string[][] {
+  const characters = [...text];
+  if (characters.length > MAX_SPLIT_LENGTH) return [];
+  return characters
+    .map((_, index) => [
+      characters
+        .slice(0, index)
+        .join("")
+        .replace(/(?<=\p{Script=Han})の$/u, ""),
+      characters.slice(index).join(""),
+    ])
+    .filter((words) => words.every(isLongEnough));
+}
+
+/** On a phone keypad a kana is typed first, and made voiced or small with a second tap. */
+function completeLastKana(text: string): string[] {
+  if (!isHiragana(text) || !isLongEnough(text)) return [];
+  const lastKana = text.slice(-1);
+  const smallKana = SMALL_KANA.charAt(FULL_SIZE_KANA.indexOf(lastKana));
+  return [`${lastKana}\u3099`.normalize("NFC"), `${lastKana}\u309a`.normalize("NFC"), smallKana]
+    .filter((kana) => kana.length === 1)
+    .map((kana) => text.slice(0, -1) + kana);
+}
+
+/**
+ * Returns the interpretations to try when `text` as a whole matches no name or alias: a name with
+ * an area, reordered words, the wrong shrine type, or an unfinished kana.
+ */
+export function createLooseInterpretations(text: string): SearchToken[][] {
+  const typedWords = splitWords(text)
+    .filter((word) => !FILLER_WORD.test(word))
+    .map(normalizeSearchText);
+  const words = typedWords
+    .map((word) => word.replace(SHRINE_TYPE_SUFFIX, ""))
+    .filter((word) => word !== "");
+  const [firstWord] = words;
+  if (firstWord === undefined || words.length > MAX_WORD_COUNT) return [];
+  if (words.length > 1) return [words.map(createToken)];
+  if (firstWord.length < Math.min(getMinWordLength(firstWord), 3)) return [];
+
+  const spellings = [firstWord, ...completeLastKana(firstWord)].map((word) => [word]);
+  return [...spellings, ...splitInTwo(firstWord)].map((parts) => parts.map(createToken));
+}

@@ -1,0 +1,60 @@
+import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
+
+import { createLooseInterpretations, type SearchToken } from "@/model/search/loose-search";
+import type { SearchSuggestion, ShrineQuery } from "@/model/search/shrine-query";
+import { shrineDetails, shrines } from "@/store/catalogue/catalogue-tables";
+import {
+  buildFilterCondition,
+  buildPatternCondition,
+  buildTermsCondition,
+} from "@/store/catalogue/shrine-conditions";
+import { SUMMARY_FIELDS } from "@/store/catalogue/shrine-summary";
+import type { QueryBuilder } from "@/store/database";
+
+const MAX_SUGGESTION_COUNT = 50;
+
+/** Every token matches the name or the area, and at least one matches the name. */
+function buildInterpretationCondition(tokens: SearchToken[]): SQL | undefined {
+  return and(
+    buildTermsCondition(tokens.flatMap((token) => token.namePatterns)),
+    ...tokens.map(({ namePatterns, areaPatterns }) =>
+      or(
+        buildTermsCondition(namePatterns),
+        buildPatternCondition(shrineDetails.areaTerms, areaPatterns),
+      ),
+    ),
+  );
+}
+
+/** Suggests shrines for text that matches no name or alias as a whole, best known first. */
+export async function findLooseSuggestions(
+  reader: QueryBuilder,
+  query: ShrineQuery,
+): Promise<SearchSuggestion[]> {
+  const interpretations = createLooseInterpretations(query.text);
+  if (interpretations.length === 0) return [];
+
+  // A cheap test on the shortest patterns spares most shrines the join and the full condition.
+  const patterns = [...new Set(interpretations.flat().flatMap((token) => token.namePatterns))];
+  const shortestPatterns = patterns.filter(
+    (pattern) => !patterns.some((other) => other !== pattern && pattern.includes(other)),
+  );
+  const rows = await reader
+    .select(SUMMARY_FIELDS)
+    .from(shrines)
+    .crossJoin(shrineDetails)
+    .where(
+      and(
+        buildTermsCondition(shortestPatterns),
+        buildFilterCondition(shrines, query),
+        eq(shrineDetails.number, shrines.number),
+        or(...interpretations.map(buildInterpretationCondition)),
+      ),
+    )
+    .orderBy(
+      desc(sql`+${shrines.prominence}`),
+      query.language === "ja" ? shrines.sortKeyJa : shrines.sortKeyEn,
+    )
+    .limit(MAX_SUGGESTION_COUNT);
+  return rows.map((shrine) => ({ shrine, matchedAlias: null, isLeading: false }));
+}

@@ -1,0 +1,161 @@
+import { sql } from "drizzle-orm";
+
+import type { Catalogue, CatalogueShrine } from "@/model/catalogue";
+import { forEachBatch } from "@/model/catalogue-batches";
+import { convertToUnitVector, partitionIntoBlocks } from "@/model/catalogue-blocks";
+import { calculateCellSize, MAX_PRECOMPUTED_ZOOM } from "@/model/map-grid";
+import { projectToMap } from "@/model/map-projection";
+import { buildGramIndex } from "@/model/search/gram-index";
+import { createAreaTerms } from "@/model/search/loose-search";
+import { createSearchTerms, joinSearchTerms, TERM_START } from "@/model/search/search-terms";
+import { createSortKey } from "@/model/search/sort-keys";
+import {
+  mapCells,
+  searchGrams,
+  shrineBlocks,
+  shrineDetails,
+  shrines,
+} from "@/store/catalogue/catalogue-tables";
+import { getStagingName, insertStagingRows } from "@/store/catalogue/staging-tables";
+import type { Database } from "@/store/database";
+
+type ShrineRow = typeof shrines.$inferSelect;
+type ShrineRows = { shrine: ShrineRow; details: typeof shrineDetails.$inferSelect };
+
+const BLOCK_BATCH_SIZE = 4;
+/** About 6 mm, so that rounding never leaves a shrine outside its block's box. */
+const BOX_TOLERANCE = 1e-9;
+/** The shares of the whole installation that have passed after the rows and after the grams. */
+const ROWS_FRACTION = 0.6;
+const GRAMS_FRACTION = 0.95;
+
+/** Hundreds of shrines share a name, so the terms of each text are computed once. */
+function createTermCache(): typeof createSearchTerms {
+  const termsByText = new Map<string, string[]>();
+  return (text) => {
+    const terms = termsByText.get(text) ?? createSearchTerms(text);
+    termsByText.set(text, terms);
+    return terms;
+  };
+}
+
+function createShrineRows(
+  source: CatalogueShrine,
+  number: number,
+  catalogue: Catalogue,
+  createTerms: typeof createSearchTerms,
+): ShrineRows {
+  const { id, name, nameEn, prefectureCode, municipality, municipalityEn, ...rest } = source;
+  const { lat, lng, prominence = 0, alternativeReadings = [], ...details } = rest;
+  const aliases = [...(source.aliases ?? []), ...alternativeReadings];
+  const prefecture = catalogue.prefectures.find(({ code }) => code === prefectureCode);
+  const areaTerms = createAreaTerms(source, prefecture, createTerms);
+  return {
+    shrine: {
+      number,
+      id,
+      name,
+      nameEn,
+      prefectureCode,
+      municipality,
+      municipalityEn,
+      lat,
+      lng,
+      prominence,
+      nameTerms: joinSearchTerms([name, source.nameReading, nameEn].flatMap(createTerms)),
+      aliasTerms: joinSearchTerms(aliases.flatMap(createTerms)),
+      sortKeyJa: createSortKey(source, "ja"),
+      sortKeyEn: createSortKey(source, "en"),
+      ...convertToUnitVector(source),
+      ...projectToMap(source),
+    },
+    details: { number, aliases, details, areaTerms },
+  };
+}
+
+function createBlockRow(rows: ShrineRow[]): typeof shrineBlocks.$inferSelect {
+  const findMin = (key: "number" | "x" | "y" | "z" | "mapX" | "mapY"): number =>
+    rows.reduce((min, row) => Math.min(min, row[key]), Infinity);
+  const findMax: typeof findMin = (key) =>
+    rows.reduce((max, row) => Math.max(max, row[key]), -Infinity);
+  const findCentre: typeof findMin = (key) => (findMin(key) + findMax(key)) / 2;
+  const findHalf: typeof findMin = (key) => (findMax(key) - findMin(key)) / 2 + BOX_TOLERANCE;
+  return {
+    firstNumber: findMin("number"),
+    lastNumber: findMax("number"),
+    x: findCentre("x"),
+    y: findCentre("y"),
+    z: findCentre("z"),
+    halfX: findHalf("x"),
+    halfY: findHalf("y"),
+    halfZ: findHalf("z"),
+    minMapX: findMin("mapX"),
+    maxMapX: findMax("mapX"),
+    minMapY: findMin("mapY"),
+    maxMapY: findMax("mapY"),
+  };
+}
+
+function collectTerms(row: ShrineRow, shrineNumbersByTerm: Map<string, number[]>): void {
+  for (const term of (row.nameTerms + row.aliasTerms).split(TERM_START).slice(1)) {
+    const shrineNumbers = shrineNumbersByTerm.get(TERM_START + term);
+    if (shrineNumbers) shrineNumbers.push(row.number);
+    else shrineNumbersByTerm.set(TERM_START + term, [row.number]);
+  }
+}
+
+/** Sums the finest level from the shrines, and each coarser level from the one below it. */
+async function stageMapCells(database: Database): Promise<void> {
+  const cells = getStagingName(mapCells);
+  const cellSize = sql`cast(${calculateCellSize(MAX_PRECOMPUTED_ZOOM)} as integer)`;
+  await database.write("internal", (transaction) =>
+    transaction.run(sql`insert into ${cells}
+      select ${MAX_PRECOMPUTED_ZOOM}, map_x / ${cellSize}, map_y / ${cellSize},
+        count(*), sum(map_x), sum(map_y), sum(number)
+      from ${getStagingName(shrines)} group by 2, 3`),
+  );
+  for (let zoom = MAX_PRECOMPUTED_ZOOM; zoom > 0; zoom -= 1) {
+    await database.write("internal", (transaction) =>
+      transaction.run(sql`insert into ${cells}
+        select zoom - 1, cell_x / 2, cell_y / 2,
+          sum(shrine_count), sum(map_x_sum), sum(map_y_sum), sum(number_sum)
+        from ${cells} where zoom = ${zoom} group by 2, 3`),
+    );
+  }
+}
+
+/** Fills the staging tables of the shrines and of their search, distance and map indexes. */
+export async function stageShrines(
+  database: Database,
+  catalogue: Catalogue,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const shrineCount = catalogue.shrines.length;
+  const createTerms = createTermCache();
+  const shrineNumbersByTerm = new Map<string, number[]>();
+  let stagedCount = 0;
+
+  const blocks = await partitionIntoBlocks(catalogue.shrines);
+  await forEachBatch(blocks, BLOCK_BATCH_SIZE, async (batch) => {
+    const rowsByBlock = batch.map((block) =>
+      block.map((source) => createShrineRows(source, (stagedCount += 1), catalogue, createTerms)),
+    );
+    const shrinesByBlock = rowsByBlock.map((rows) => rows.map((row) => row.shrine));
+    const detailRows = rowsByBlock.flat().map((row) => row.details);
+    shrinesByBlock.flat().forEach((row) => collectTerms(row, shrineNumbersByTerm));
+    await database.write("internal", async (transaction) => {
+      await insertStagingRows(transaction, shrines, shrinesByBlock.flat());
+      await insertStagingRows(transaction, shrineDetails, detailRows);
+      await insertStagingRows(transaction, shrineBlocks, shrinesByBlock.map(createBlockRow));
+    });
+    onProgress((ROWS_FRACTION * stagedCount) / shrineCount);
+  });
+
+  await buildGramIndex(shrineNumbersByTerm, shrineCount, async (grams, fraction) => {
+    await database.write("internal", (transaction) =>
+      insertStagingRows(transaction, searchGrams, grams),
+    );
+    onProgress(ROWS_FRACTION + (GRAMS_FRACTION - ROWS_FRACTION) * fraction);
+  });
+  await stageMapCells(database);
+}
