@@ -1,4 +1,5 @@
+import { catalogueRoutes } from "./catalogue/catalogue-routes.js";
 import { healthRoutes } from "./health/health-routes.js";
 import type { Route } from "./http/route.js";
 
-export const routes: Route[] = [...healthRoutes];
+export const routes: Route[] = [...healthRoutes, ...catalogueRoutes];
