@@ -4,7 +4,9 @@ export type Bounds = { south: number; west: number; north: number; east: number 
 
 export const EARTH_RADIUS_METRES = 6_371_008.8;
 
-export const JAPAN_BOUNDS: Bounds = { south: 24, west: 122.9, north: 45.6, east: 146 };
+const JAPAN_BOUNDS: Bounds = { south: 24, west: 122.9, north: 45.6, east: 146 };
+
+export const MAIN_ISLANDS_BOUNDS: Bounds = { south: 30.6, west: 128.8, north: 45.6, east: 146 };
 
 const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
 
@@ -47,7 +49,7 @@ export function calculateRadiusBounds(center: Coordinates, radiusMetres: number)
 
 /** Returns camera bounds that show each of `points` with `marginMetres` around it. */
 export function calculateEnclosingBounds(points: Coordinates[], marginMetres: number): Bounds {
-  if (points.length === 0) return JAPAN_BOUNDS;
+  if (points.length === 0) return MAIN_ISLANDS_BOUNDS;
   return points
     .map((point) => calculateRadiusBounds(point, marginMetres))
     .reduce((union, bounds) => ({
@@ -56,4 +58,10 @@ export function calculateEnclosingBounds(points: Coordinates[], marginMetres: nu
       north: Math.max(union.north, bounds.north),
       east: Math.max(union.east, bounds.east),
     }));
+}
+
+/** Tests the country's bounding box, which also takes in the nearest foreign coasts. */
+export function isNearJapan({ lat, lng }: Coordinates): boolean {
+  const { south, west, north, east } = JAPAN_BOUNDS;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
 }

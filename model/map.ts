@@ -1,4 +1,5 @@
 import type { Bounds, Coordinates } from "@/model/geo";
+import type { ShrineSummary } from "@/model/shrine";
 
 export type PinStatus = "visited" | "saved" | "unvisited";
 
@@ -23,3 +24,12 @@ export type MapCamera = { center: Coordinates; zoom: number } | { bounds: Bounds
 
 /** At `zoom` the world is 512 × 2^zoom points wide. */
 export type MapViewport = { center: Coordinates; bounds: Bounds; zoom: number };
+
+/** The zoom at which single buildings can be told apart. */
+export const STREET_ZOOM = 15;
+
+export function createShrineMarker(shrine: ShrineSummary, label: string): ShrineMarker {
+  const unvisitedStatus = shrine.isSaved ? "saved" : "unvisited";
+  const status = shrine.isVisited ? "visited" : unvisitedStatus;
+  return { kind: "shrine", id: shrine.id, lat: shrine.lat, lng: shrine.lng, status, label };
+}

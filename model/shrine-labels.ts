@@ -11,18 +11,26 @@ export type ShrineLabels = {
   area: string;
 };
 
+export function selectShrineTitle(
+  { name, nameEn }: Pick<ShrineIdentity, "name" | "nameEn">,
+  language: Language,
+): string {
+  return language === "ja" || nameEn === "" ? name : nameEn;
+}
+
 export function createShrineLabels(
   shrine: ShrineIdentity,
   prefectureName: string,
   language: Language,
 ): ShrineLabels {
-  const isTitleJapanese = language === "ja" || shrine.nameEn === "";
+  const title = selectShrineTitle(shrine, language);
+  const isTitleJapanese = title === shrine.name;
   const areaParts =
     language === "ja"
       ? [prefectureName, shrine.municipality]
       : [shrine.municipalityEn, prefectureName];
   return {
-    title: isTitleJapanese ? shrine.name : shrine.nameEn,
+    title,
     isTitleJapanese,
     japaneseName: isTitleJapanese ? null : shrine.name,
     area: [...new Set(areaParts)].filter(Boolean).join(language === "ja" ? "" : ", "),

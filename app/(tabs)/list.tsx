@@ -1,14 +1,12 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
-import { TabHeader } from "@/components/ui/headers";
-import { Screen } from "@/components/ui/screen";
+import { ShrineListScreen } from "@/components/shrine-list/shrine-list-screen";
 
-export default function Route(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <TabHeader title={t("tab.list")} />
-    </Screen>
-  );
+const prefectureCodeSchema = z.coerce.number().int().min(1).max(47).nullable().catch(null);
+
+export default function ListRoute(): ReactElement {
+  const { prefectureCode } = useLocalSearchParams();
+  return <ShrineListScreen prefectureCode={prefectureCodeSchema.parse(prefectureCode)} />;
 }

@@ -1,3 +1,4 @@
+/// <reference types="expo/types" />
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 

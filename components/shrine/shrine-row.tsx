@@ -21,10 +21,19 @@ type ShrineRowProps = {
   note?: string;
   /** Replaces the torii tile. */
   avatar?: ReactNode;
+  /** Shown at the row's right edge. */
+  accessory?: ReactNode;
   onPress(): void;
 };
 
-export function ShrineRow({ shrine, origin, note, avatar, onPress }: ShrineRowProps): ReactElement {
+export function ShrineRow({
+  shrine,
+  origin,
+  note,
+  avatar,
+  accessory,
+  onPress,
+}: ShrineRowProps): ReactElement {
   const { t } = useTranslation();
   const isTextLarge = useIsTextLarge();
   return (
@@ -56,6 +65,7 @@ export function ShrineRow({ shrine, origin, note, avatar, onPress }: ShrineRowPr
           {shrine.isVisited && <VisitedBadge />}
         </View>
       </View>
+      {accessory}
     </Touchable>
   );
 }

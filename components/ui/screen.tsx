@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
@@ -18,11 +21,14 @@ export function useContentPadding(): ViewStyle {
   return { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.xl };
 }
 
+type ScrollContentProps = { ref?: Ref<KeyboardAwareScrollViewRef>; children: ReactNode };
+
 /** A screen's scrolling body. It spaces its sections and keeps a focused field visible. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({ ref, children }: ScrollContentProps): ReactElement {
   const contentPadding = useContentPadding();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={SPACING.xxl * 2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

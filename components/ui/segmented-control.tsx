@@ -10,7 +10,7 @@ import { useColors } from "@/hooks/use-theme";
 type SegmentedControlProps<Value extends string> = {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function SegmentedControl<Value extends string>({

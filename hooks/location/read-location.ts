@@ -6,7 +6,7 @@ import type { LocationService } from "@/platform/device-services";
 const POSITION_TIMEOUT_MS = 10_000;
 
 /** "disabled" is location switched off for the device; "unavailable" is no fix in time. */
-export type LocationProblem = "denied" | "disabled" | "unavailable";
+type LocationProblem = "denied" | "disabled" | "unavailable";
 
 export type LocationState =
   | { status: "available"; position: Coordinates }

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { readLocation, type LocationState } from "@/hooks/location/read-location";
 import type { Coordinates } from "@/model/geo";
@@ -11,30 +11,46 @@ export type UserLocation = {
   /** Null until the first reading. */
   status: LocationState["status"] | null;
   position: Coordinates | null;
-  isLocating: boolean;
-  /** Asks for permission if the system allows it, then reads a fresh position. */
-  requestLocation(): Promise<void>;
+  /** True when only the system's settings can make a position available. */
+  isBlocked: boolean;
+  isRequesting: boolean;
+  /** Asks for permission if need be. `onPosition` gets the last known position, then a new one. */
+  requestLocation(onPosition?: (position: Coordinates) => void): void;
 };
 
 /** The one position that all screens share. It is read again when the app returns to the front. */
 export function useUserLocation(): UserLocation {
   const { location } = useServices();
   const queryClient = useQueryClient();
-  const { data, isFetching, refetch } = useQuery({
+
+  function publishState(state: LocationState): void {
+    queryClient.setQueryData(LOCATION_QUERY_KEY, state);
+  }
+
+  const { data } = useQuery({
     queryKey: LOCATION_QUERY_KEY,
-    queryFn: () =>
-      readLocation(location, (state) => queryClient.setQueryData(LOCATION_QUERY_KEY, state)),
+    queryFn: () => readLocation(location, publishState),
     staleTime: POSITION_MAX_AGE_MS,
     refetchOnWindowFocus: "always",
+  });
+
+  const request = useMutation({
+    async mutationFn(onPosition?: (position: Coordinates) => void) {
+      function handleState(state: LocationState): void {
+        publishState(state);
+        if (state.position) onPosition?.(state.position);
+      }
+      await location.requestPermission();
+      handleState(await readLocation(location, handleState));
+    },
+    onError: () => publishState({ status: "unavailable", position: null }),
   });
 
   return {
     status: data?.status ?? null,
     position: data?.position ?? null,
-    isLocating: isFetching,
-    async requestLocation() {
-      await location.requestPermission();
-      await refetch();
-    },
+    isBlocked: data?.status === "denied" || data?.status === "disabled",
+    isRequesting: request.isPending,
+    requestLocation: (onPosition) => request.mutate(onPosition),
   };
 }

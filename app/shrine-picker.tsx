@@ -1,0 +1,1 @@
+export { ShrinePickerScreen as default } from "@/components/shrine-list/shrine-picker-screen";

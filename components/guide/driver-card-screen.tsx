@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { StackHeader } from "@/components/ui/headers";
+import { Screen, useContentPadding } from "@/components/ui/screen";
+import { ToriiIcon } from "@/components/ui/torii-icon";
+import { SPACING } from "@/constants/theme";
+import { useShrineAddress } from "@/hooks/shrine/use-shrine-address";
+import { useShrineLabels } from "@/hooks/shrine/use-shrine-labels";
+import type { ShrineDetail } from "@/model/shrine";
+
+const MAX_TEXT_SCALE = 1.2;
+
+/** The shrine's name and address in large Japanese, whatever the app's language. */
+export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactElement {
+  const { t } = useTranslation();
+  const contentPadding = useContentPadding();
+  const { title } = useShrineLabels(shrine);
+  const address = useShrineAddress(shrine).japanese || `${shrine.lat}, ${shrine.lng}`;
+  const textProps = { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.centered };
+
+  return (
+    <Screen>
+      <StackHeader isModal title={t("driverCard.title")} />
+      <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+        <Card style={styles.card}>
+          <ToriiIcon size={56} color="accent" />
+          <AppText variant="title" color="accent" {...textProps}>
+            {t("driverCard.request", { lng: "ja" })}
+          </AppText>
+          <View>
+            {!shrine.isReadingDerived && (
+              <AppText variant="row" color="textSecondary" {...textProps}>
+                {shrine.nameReading}
+              </AppText>
+            )}
+            <AppText variant="figure" isMincho {...textProps}>
+              {shrine.name}
+            </AppText>
+          </View>
+          <AppText variant="title" {...textProps}>
+            {address}
+          </AppText>
+          {shrine.phone && (
+            <AppText variant="row" color="textSecondary" {...textProps}>
+              {t("detail.phone", { lng: "ja" })} {shrine.phone}
+            </AppText>
+          )}
+        </Card>
+        <AppText color="textSecondary" style={styles.centered}>
+          {t("driverCard.translation", { name: title })}
+        </AppText>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg },
+  card: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xl,
+    paddingVertical: SPACING.xl,
+  },
+  centered: { textAlign: "center" },
+});

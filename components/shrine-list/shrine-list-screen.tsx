@@ -1,0 +1,35 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListControls } from "@/components/shrine-list/list-controls";
+import { NoMatchesState } from "@/components/shrine-list/no-matches-state";
+import { ShrineResults } from "@/components/shrine-list/shrine-results";
+import { ShrineSearchField } from "@/components/shrine-list/shrine-search-field";
+import { TabHeader } from "@/components/ui/headers";
+import { Screen } from "@/components/ui/screen";
+import { useShrineList } from "@/hooks/shrine-list/use-shrine-list";
+
+type ShrineListScreenProps = { prefectureCode: number | null };
+
+export function ShrineListScreen({ prefectureCode }: ShrineListScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const list = useShrineList(prefectureCode);
+  return (
+    <Screen>
+      <TabHeader title={t("list.title")} />
+      <ShrineSearchField
+        text={list.query.text}
+        onChangeText={(text) => list.updateFilters({ text })}
+      />
+      <ShrineResults
+        query={list.query}
+        search={list.search}
+        header={<ListControls list={list} />}
+        emptyState={<NoMatchesState query={list.query} onClearFilters={list.clearFilters} />}
+        onSelect={(shrineId) => router.push(`/shrine/${shrineId}`)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { z } from "zod";
+
+import type { CustomShrineSeed } from "@/hooks/custom-shrine/use-custom-shrine-editor";
+import { useUserLocation } from "@/hooks/location/use-user-location";
+import { useStoreQuery } from "@/hooks/use-store-query";
+import { isNearJapan } from "@/model/geo";
+import { getShrineDetail } from "@/store/catalogue/shrine-lookup";
+
+const positionSchema = z
+  .object({ lat: z.coerce.number(), lng: z.coerce.number() })
+  .refine(isNearJapan);
+
+/** The editor's first values, from its route. Null when `shrineId` is not one of the user's. */
+export function useCustomShrineSeed(): UseQueryResult<CustomShrineSeed | null> {
+  const params = useLocalSearchParams<{ shrineId?: string; name?: string }>();
+  const userPosition = useUserLocation().position;
+
+  return useStoreQuery(
+    ["customShrineSeed", params],
+    async (reader) => {
+      if (params.shrineId === undefined) {
+        const position =
+          positionSchema.safeParse(params).data ?? positionSchema.safeParse(userPosition).data;
+        return { name: params.name ?? "", position: position ?? null };
+      }
+      const shrine = await getShrineDetail(reader, params.shrineId);
+      if (shrine?.origin !== "custom") return null;
+      return { id: shrine.id, name: shrine.name, position: { lat: shrine.lat, lng: shrine.lng } };
+    },
+    { keepsPreviousData: true },
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from "react";
+
+import { useIsOnline } from "@/hooks/use-is-online";
+import type { MapLoadState } from "@/platform/views";
+
+/** Mapbox reports no missing tile, so a load that takes this long offline counts as failed. */
+const STALL_TIMEOUT_MS = 3000;
+
+export type MapProblem = "offline" | "failed";
+
+type MapProblemState = { problem: MapProblem | null; setLoadState(state: MapLoadState): void };
+
+export function useMapProblem(): MapProblemState {
+  const isOnline = useIsOnline();
+  const [loadState, setLoadState] = useState<MapLoadState>("loading");
+
+  useEffect(() => {
+    if (isOnline || loadState !== "loading") return;
+    const timer = setTimeout(() => setLoadState("failed"), STALL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isOnline, loadState]);
+
+  if (loadState !== "failed") return { problem: null, setLoadState };
+  return { problem: isOnline ? "failed" : "offline", setLoadState };
+}

@@ -1,0 +1,81 @@
+import { useState } from "react";
+
+import { useUserLocation, type UserLocation } from "@/hooks/location/use-user-location";
+import { useMapCamera } from "@/hooks/map/use-map-camera";
+import { useMapMarkers } from "@/hooks/map/use-map-markers";
+import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
+import { useViewport } from "@/hooks/map/use-viewport";
+import type { MapCamera, MapMarker, MapViewport } from "@/model/map";
+import type { VisitedFilter } from "@/model/shrine";
+import type { MapLoadState } from "@/platform/views";
+
+const CLUSTER_ZOOM_STEP = 2;
+
+export type MapScreenState = {
+  camera: MapCamera;
+  viewport: MapViewport | null;
+  markers: MapMarker[];
+  hasMarkerError: boolean;
+  mapProblem: MapProblem | null;
+  visitedFilter: VisitedFilter;
+  selectedShrineId: string | undefined;
+  location: UserLocation;
+  /** True from a press of "Near me" until its notice is dismissed. */
+  isLocationNoticeVisible: boolean;
+  setViewport(viewport: MapViewport): void;
+  setLoadState(state: MapLoadState): void;
+  setVisitedFilter(filter: VisitedFilter): void;
+  reloadMarkers(): void;
+  pressMarker(marker: MapMarker): void;
+  clearSelection(): void;
+  showNearby(): void;
+  showJapan(): void;
+  dismissLocationNotice(): void;
+};
+
+export function useMapScreen(): MapScreenState {
+  const location = useUserLocation();
+  const { camera, setCamera, showJapan, showNearby } = useMapCamera(location);
+  const [viewport, setViewport] = useViewport();
+  const [visitedFilter, setVisitedFilter] = useState<VisitedFilter>("all");
+  const [selectedShrineId, setSelectedShrineId] = useState<string>();
+  const [isLocationNoticeVisible, setIsLocationNoticeVisible] = useState(false);
+  const { markers, isError, reload } = useMapMarkers(viewport, visitedFilter);
+  const { problem, setLoadState } = useMapProblem();
+
+  return {
+    camera,
+    viewport,
+    markers,
+    hasMarkerError: isError,
+    mapProblem: problem,
+    visitedFilter,
+    selectedShrineId,
+    location,
+    isLocationNoticeVisible,
+    setViewport,
+    setLoadState,
+    reloadMarkers: reload,
+    setVisitedFilter(filter) {
+      setVisitedFilter(filter);
+      setSelectedShrineId(undefined);
+    },
+    pressMarker(marker) {
+      setSelectedShrineId(marker.kind === "shrine" ? marker.id : undefined);
+      if (marker.kind === "cluster" && viewport) {
+        const center = { lat: marker.lat, lng: marker.lng };
+        setCamera({ center, zoom: viewport.zoom + CLUSTER_ZOOM_STEP });
+      }
+    },
+    clearSelection: () => setSelectedShrineId(undefined),
+    showNearby() {
+      setIsLocationNoticeVisible(true);
+      showNearby();
+    },
+    showJapan() {
+      setIsLocationNoticeVisible(false);
+      showJapan();
+    },
+    dismissLocationNotice: () => setIsLocationNoticeVisible(false),
+  };
+}
