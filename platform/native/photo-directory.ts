@@ -46,11 +46,12 @@ export function createPhotoDirectory(): PhotoDirectory {
     writeFile: (fileName, bytes) =>
       createFileAtomically(fileName, (stagingFile) => stagingFile.write(bytes)),
     deleteFile: async (fileName) => deleteIfPresent(getFile(fileName)),
-    createUploadPart: async (fileName) => ({
-      uri: getFile(fileName).uri,
-      name: fileName,
-      type: "image/jpeg",
-    }),
+    async createUploadPart(fileName) {
+      const file = getFile(fileName);
+      // XMLHttpRequest would report a missing file as a network error, which is retried.
+      if (!file.exists) throw new Error(`The photo file ${fileName} does not exist.`);
+      return { uri: file.uri, name: fileName, type: "image/jpeg" };
+    },
     getFreeByteCount: async () => Paths.availableDiskSpace,
   };
 }

@@ -68,11 +68,17 @@ test("deletes a file, and does nothing the second time", async () => {
 });
 
 test("uploads a file by its URI, without reading it", async () => {
+  files.set(PHOTO_URI, BYTES);
+
   expect(await createPhotoDirectory().createUploadPart("a.jpg")).toEqual({
     uri: PHOTO_URI,
     name: "a.jpg",
     type: "image/jpeg",
   });
+});
+
+test("refuses to upload a missing file", async () => {
+  await expect(createPhotoDirectory().createUploadPart("a.jpg")).rejects.toThrow("a.jpg");
 });
 
 test("reports the free disk space", async () => {
