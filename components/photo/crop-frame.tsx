@@ -1,0 +1,137 @@
+import type { Dispatch, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+
+import { MIN_TOUCH_SIZE, PHOTO_COLORS, RADIUS } from "@/constants/theme";
+import type { Corner, Point, Rectangle } from "@/model/crop-geometry";
+import type { CropAction } from "@/model/crop-state";
+
+const CORNERS: Record<string, Corner> = {
+  "top-left": { x: -1, y: -1 },
+  "top-right": { x: 1, y: -1 },
+  "bottom-left": { x: -1, y: 1 },
+  "bottom-right": { x: 1, y: 1 },
+};
+
+const SCALE_STEP = 1.1;
+const KNOB_SIZE = 18;
+
+type CropFrameProps = {
+  /** In pixels of the image. */
+  crop: Rectangle;
+  /** The image's top left corner in the parent view, in points. */
+  origin: Point;
+  pointsPerPixel: number;
+  dispatch: Dispatch<CropAction>;
+};
+
+/** The frame moves when dragged, and its corners resize it. A screen reader scales it. */
+export function CropFrame({
+  crop,
+  origin,
+  pointsPerPixel,
+  dispatch,
+}: CropFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const frame = {
+    left: origin.x + crop.x * pointsPerPixel,
+    top: origin.y + crop.y * pointsPerPixel,
+    width: crop.width * pointsPerPixel,
+    height: crop.height * pointsPerPixel,
+  };
+
+  function createDrag(corner?: Corner): PanGesture {
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin(() => dispatch({ type: "startDrag" }))
+      .onUpdate(({ translationX, translationY }) => {
+        const offset = { x: translationX / pointsPerPixel, y: translationY / pointsPerPixel };
+        dispatch({ type: "drag", offset, corner });
+      });
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={createDrag()}>
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t("photo.crop.area")}
+          aria-valuenow={Math.round(crop.width)}
+          aria-valuetext={t("photo.crop.areaValue", {
+            width: Math.round(crop.width),
+            height: Math.round(crop.height),
+          })}
+          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            const factor = nativeEvent.actionName === "increment" ? SCALE_STEP : 1 / SCALE_STEP;
+            dispatch({ type: "scale", factor });
+          }}
+          style={[styles.frame, frame]}
+        >
+          <View style={[styles.guide, styles.verticalGuides]} />
+          <View style={[styles.guide, styles.horizontalGuides]} />
+        </View>
+      </GestureDetector>
+      {Object.entries(CORNERS).map(([name, corner]) => (
+        <GestureDetector key={name} gesture={createDrag(corner)}>
+          <View
+            testID={`crop-${name}`}
+            style={[
+              styles.handle,
+              {
+                left: frame.left + (corner.x > 0 ? frame.width : 0) - MIN_TOUCH_SIZE / 2,
+                top: frame.top + (corner.y > 0 ? frame.height : 0) - MIN_TOUCH_SIZE / 2,
+              },
+            ]}
+          >
+            <View style={styles.knob} />
+          </View>
+        </GestureDetector>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: "absolute",
+    borderWidth: 1.5,
+    borderColor: PHOTO_COLORS.foreground,
+    // The spread dims everything outside the frame; the parent clips it.
+    boxShadow: `0 0 0 1500px ${PHOTO_COLORS.scrim}`,
+  },
+  guide: { position: "absolute", borderColor: PHOTO_COLORS.foreground, opacity: 0.5 },
+  verticalGuides: {
+    top: 0,
+    bottom: 0,
+    left: "33.3%",
+    right: "33.3%",
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+  },
+  horizontalGuides: {
+    left: 0,
+    right: 0,
+    top: "33.3%",
+    bottom: "33.3%",
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  handle: {
+    position: "absolute",
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  knob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: PHOTO_COLORS.foreground,
+    boxShadow: `0 1px 4px ${PHOTO_COLORS.scrim}`,
+  },
+});

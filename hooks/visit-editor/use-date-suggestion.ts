@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+
+import { useRuntime } from "@/hooks/runtime/runtime-context";
+import { convertToCalendarDate } from "@/model/calendar-date";
+import { findSuggestedDate, listPhotoDates } from "@/model/photo-date";
+import type { CalendarDate, Photo, VisitContent } from "@/model/visit";
+
+export type DateSuggestion = { date: CalendarDate; accept(): void; dismiss(): void };
+
+/** Offers the date of a newly added photo, once, when it differs from the visit's. */
+export function useDateSuggestion(
+  form: UseFormReturn<VisitContent>,
+  initialPhotos: Photo[],
+): DateSuggestion | null {
+  const { store } = useRuntime();
+  const [visitDate, photos] = useWatch({ control: form.control, name: ["visitDate", "photos"] });
+  const [answeredDates, setAnsweredDates] = useState(() => listPhotoDates(initialPhotos));
+  const today = convertToCalendarDate(store.getTime());
+  const date = findSuggestedDate(photos, [visitDate, ...answeredDates], today);
+  if (!date) return null;
+
+  const dismiss = (): void => setAnsweredDates([...answeredDates, ...listPhotoDates(photos)]);
+  return {
+    date,
+    accept() {
+      form.setValue("visitDate", date, { shouldValidate: true });
+      dismiss();
+    },
+    dismiss,
+  };
+}

@@ -1,0 +1,85 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch, type Control } from "react-hook-form";
+
+import { useRuntime } from "@/hooks/runtime/runtime-context";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useDateSuggestion, type DateSuggestion } from "@/hooks/visit-editor/use-date-suggestion";
+import { useDraftAutosave } from "@/hooks/visit-editor/use-draft-autosave";
+import { usePhotoEditing, type PhotoEditing } from "@/hooks/visit-editor/use-photo-editing";
+import { usePhotoImport, type PhotoImport } from "@/hooks/visit-editor/use-photo-import";
+import { useVisitSaving } from "@/hooks/visit-editor/use-visit-saving";
+import { useGoBackWhen } from "@/hooks/visit/use-go-back-when";
+import { useVisitDeletion } from "@/hooks/visit/use-visit-deletion";
+import { convertToCalendarDate } from "@/model/calendar-date";
+import type { VisitContent } from "@/model/visit";
+import { hasChanges } from "@/model/visit-draft";
+import { createVisitSchema } from "@/model/visit-validation";
+import type { EditorSession } from "@/store/editor-session";
+import { releasePhotoFiles } from "@/store/photo-files";
+import { deleteVisitDraft } from "@/store/visit-drafts";
+
+export type VisitEditor = {
+  control: Control<VisitContent>;
+  photoImport: PhotoImport;
+  photoEditing: PhotoEditing;
+  dateSuggestion: DateSuggestion | null;
+  isSaving: boolean;
+  hasSaveFailed: boolean;
+  save(): void;
+  deleteVisit(): void;
+};
+
+/** The part of the form that shows why a save did not happen. */
+export type ErrorLocation = "top" | "notes";
+
+export function useVisitEditor(
+  { draft, status }: EditorSession,
+  revealError: (location: ErrorLocation) => void,
+): VisitEditor {
+  const { store } = useRuntime();
+  const getToday = (): string => convertToCalendarDate(store.getTime());
+  const form = useForm<VisitContent>({
+    defaultValues: draft.content,
+    resolver: zodResolver(createVisitSchema(draft.initialContent, getToday)),
+    shouldFocusError: false,
+  });
+  const isChanged = useWatch({
+    control: form.control,
+    compute: (content) => hasChanges({ ...draft, content }),
+  });
+
+  const autosave = useDraftAutosave(draft, form);
+  const photoImport = usePhotoImport(form, autosave, status === "restored");
+  const photoEditing = usePhotoEditing(form);
+  const dateSuggestion = useDateSuggestion(form, draft.initialContent.photos);
+  const saving = useVisitSaving(draft, autosave, () => revealError("top"));
+  const deletion = useVisitDeletion(draft.visitId, photoEditing.photos.length);
+
+  async function discardDraft(): Promise<void> {
+    // The editor closes even when storage fails; the next launch then offers the draft again.
+    await Promise.allSettled([
+      autosave.runFinalWrite(() => deleteVisitDraft(store, draft.visitId)),
+    ]);
+    // These are the photos of a draft that could not be stored.
+    const photoIds = form.getValues("photos").map((photo) => photo.id);
+    await releasePhotoFiles(store, photoIds);
+  }
+
+  const isFinished = saving.isSuccess || deletion.data === true;
+  useDiscardGuard((isChanged || photoImport.progress !== null) && !isFinished, discardDraft);
+  useGoBackWhen(isFinished);
+
+  return {
+    control: form.control,
+    photoImport,
+    photoEditing,
+    dateSuggestion,
+    isSaving: saving.isPending || isFinished,
+    hasSaveFailed: saving.isError,
+    save: form.handleSubmit(
+      (content) => saving.mutate(content),
+      (errors) => revealError(errors.visitDate || errors.rating ? "top" : "notes"),
+    ),
+    deleteVisit: deletion.mutate,
+  };
+}
