@@ -38,10 +38,17 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
 type StackHeaderProps = Partial<HeaderProps> & {
   /** Shows a close button in place of the back button. */
   isModal?: boolean;
+  /** Replaces going back, for a step that is not a route. */
+  onClose?(): void;
 };
 
 /** The header of a pushed or modal screen. */
-export function StackHeader({ title, isModal = false, children }: StackHeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  isModal = false,
+  onClose,
+  children,
+}: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
@@ -51,7 +58,7 @@ export function StackHeader({ title, isModal = false, children }: StackHeaderPro
         <IconButton
           icon={isModal ? "close" : "chevron-left"}
           label={t(isModal ? "common.close" : "common.back")}
-          onPress={goBack}
+          onPress={onClose ?? goBack}
         />
       </View>
       <AppText

@@ -1,13 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import type { PlatformServices } from "@/platform/services";
+import { installBundledCatalogue } from "@/store/catalogue/install-catalogue";
 import { openDatabase } from "@/store/database";
+import { deleteOrphanPhotoFiles } from "@/store/photo-files";
 import type { Store } from "@/store/store";
+import { createCatalogueUpdater, type CatalogueUpdater } from "@/sync/catalogue-updater";
+import { createSyncEngine, type SyncEngine } from "@/sync/sync-engine";
 
 /** The objects that live as long as the app does. */
-export type Runtime = { store: Store };
+export type Runtime = { store: Store; syncEngine: SyncEngine; catalogueUpdater: CatalogueUpdater };
 
 export async function createRuntime(services: PlatformServices): Promise<Runtime> {
-  const { photoDirectory, images, createUuid } = services;
+  const { photoDirectory, images, createUuid, http, tokenStorage, network } = services;
+  const getTime = (): number => Date.now();
   const database = await openDatabase(await services.openSqlite());
-  const store: Store = { database, photoDirectory, images, createUuid, getTime: Date.now };
-  return { store };
+  const store: Store = { database, photoDirectory, images, createUuid, getTime };
+  const syncEngine = createSyncEngine({ store, http, tokenStorage, network });
+
+  try {
+    await installBundledCatalogue(database);
+    // This runs before sync and the editor can create a file that no row points at yet.
+    await deleteOrphanPhotoFiles(store);
+    await syncEngine.start();
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+
+  const catalogueUpdater = createCatalogueUpdater({
+    database,
+    http,
+    getTime,
+    storage: AsyncStorage,
+  });
+  return { store, syncEngine, catalogueUpdater };
 }
