@@ -1,17 +1,24 @@
-import { DrizzleQueryError } from "drizzle-orm";
-import { pino, stdSerializers, type DestinationStream, type Logger } from "pino";
+import { pino, type DestinationStream, type Logger } from "pino";
 import type { Config } from "./config.js";
+import { getDriverError } from "./database/driver-error.js";
 
-type LoggedError = { type: string; message: string; code?: unknown; stack?: string };
+type LoggedError = Pick<NodeJS.ErrnoException, "name" | "message" | "code" | "stack"> & {
+  cause?: LoggedError;
+};
 
 /**
  * Drizzle's message lists the query's parameters and PostgreSQL's `detail` repeats the row. Both can
  * hold addresses and notes, so only these fields of the driver's own error are logged.
  */
-function serializeError(error: Error): LoggedError {
-  const source = error instanceof DrizzleQueryError && error.cause ? error.cause : error;
-  const { type, message, code, stack } = stdSerializers.err(source);
-  return { type, message, code, stack };
+export function serializeError(error: Error): LoggedError {
+  const { name, message, code, stack, cause } = getDriverError(error);
+  return {
+    name,
+    message,
+    code,
+    stack,
+    cause: cause instanceof Error ? serializeError(cause) : undefined,
+  };
 }
 
 export function createLogger(level: Config["LOG_LEVEL"], destination?: DestinationStream): Logger {

@@ -1,7 +1,7 @@
-import { migrateDatabase } from "../database/migrate.js";
 import { runDatabaseCommand } from "./run-command.js";
+import { upgradeDatabase } from "./upgrade-database.js";
 
 await runDatabaseCommand(async (database) => {
-  await migrateDatabase(database);
-  console.log("The database schema is up to date.");
+  await upgradeDatabase(database);
+  console.log("The database is up to date.");
 });

@@ -15,6 +15,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An "error" event with no listener ends the process. The pool listens only to idle clients, and
   // the query of a client in use rejects with the same error.
@@ -32,4 +33,20 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     );
   }
   return drizzle(pool);
+}
+
+/**
+ * Use this instead of `database.transaction`, which never returns a client to the pool when BEGIN
+ * fails (drizzle-orm 0.45), so that a PostgreSQL outage can exhaust the pool permanently.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  run: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client).transaction(run);
+  } finally {
+    client.release();
+  }
 }

@@ -1,7 +1,9 @@
 import type { RouteConfig } from "@asteasolutions/zod-to-openapi";
 import type { Request, Response } from "express";
 import { z } from "zod";
+import { authenticateRequest, type Account } from "../accounts/sessions.js";
 import type { AppContext } from "../context.js";
+import { isConstraintViolation } from "../database/driver-error.js";
 import { parseInput, type ProblemCode } from "./problem.js";
 
 type RouteDeclaration<Params, Query, Body, Reply> = {
@@ -42,6 +44,17 @@ export type Route = RouteDeclaration<unknown, unknown, unknown, unknown> & {
 
 const absentSchema = z.any();
 
+function parseRequest<Params, Query, Body>(
+  declaration: RouteDeclaration<Params, Query, Body, unknown>,
+  request: Request,
+): { params: Params; query: Query; body: Body } {
+  return {
+    params: parseInput<Params>(declaration.params ?? absentSchema, request.params),
+    query: parseInput<Query>(declaration.query ?? absentSchema, request.query),
+    body: parseInput<Body>(declaration.body ?? absentSchema, request.body),
+  };
+}
+
 export function definePublicRoute<Params, Query, Body, Reply>(
   declaration: RouteDeclaration<Params, Query, Body, Reply>,
   handle: (input: HandlerInput<Params, Query, Body, Reply>) => Promise<void> | void,
@@ -49,14 +62,36 @@ export function definePublicRoute<Params, Query, Body, Reply>(
   return {
     ...declaration,
     isAuthenticated: false,
-    serve: async (request, response, context) =>
-      handle({
-        params: parseInput<Params>(declaration.params ?? absentSchema, request.params),
-        query: parseInput<Query>(declaration.query ?? absentSchema, request.query),
-        body: parseInput<Body>(declaration.body ?? absentSchema, request.body),
-        request,
-        response,
-        context,
-      }),
+    async serve(request, response, context) {
+      await handle({ ...parseRequest(declaration, request), request, response, context });
+    },
+  };
+}
+
+/** Declares a route that requires a session token. Its handler gets that session's account. */
+export function defineAccountRoute<Params, Query, Body, Reply>(
+  declaration: RouteDeclaration<Params, Query, Body, Reply>,
+  handle: (input: HandlerInput<Params, Query, Body, Reply> & { account: Account }) => Promise<void>,
+): Route {
+  return {
+    ...declaration,
+    isAuthenticated: true,
+    async serve(request, response, context) {
+      response.setHeader("Cache-Control", "no-store");
+      const account = await authenticateRequest(context.database, request);
+      try {
+        await handle({
+          ...parseRequest(declaration, request),
+          request,
+          response,
+          context,
+          account,
+        });
+      } catch (error) {
+        // A write that races with the account's deletion violates a constraint. That is a 401.
+        if (isConstraintViolation(error)) await authenticateRequest(context.database, request);
+        throw error;
+      }
+    },
   };
 }

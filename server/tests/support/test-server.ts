@@ -1,20 +1,43 @@
-import { once } from "node:events";
-import { createApp } from "../../src/app.js";
+import { afterAll, onTestFinished } from "vitest";
+import { loadConfig } from "../../src/config.js";
+import { createContext } from "../../src/context.js";
 import { createLogger } from "../../src/logger.js";
-import { createTestDatabase } from "./test-database.js";
+import { startServer } from "../../src/server.js";
+import { createClient, signIn } from "./api-client.js";
+import { createTestEnvironment } from "./test-environment.js";
 
-export async function startTestServer() {
-  const { database, drop } = await createTestDatabase();
-  const server = createApp({ database, logger: createLogger("silent"), config: {} }).listen(
-    0,
-    "127.0.0.1",
-  );
-  await once(server, "listening");
-  async function stop() {
-    server.close();
-    await drop();
-  }
-  return { url: `http://127.0.0.1:${server.address().port}`, database, stop };
+/** Starts the real server in this process. `variables` override the test configuration. */
+export async function startTestServer(variables: Record<string, string> = {}) {
+  const environment = await createTestEnvironment();
+  const logLines: string[] = [];
+  const logger = createLogger("info", { write: (line) => logLines.push(line) });
+  const config = loadConfig({ ...environment.variables, ...variables });
+  const context = createContext(config, logger, environment.database);
+  const server = await startServer(context);
+  return {
+    ...environment,
+    url: server.url,
+    context,
+    logLines,
+    anonymous: createClient(server.url),
+    signIn: (email?: string) => signIn(server.url, environment.inbox, email),
+    async stop() {
+      await server.stop();
+      await environment.dispose();
+    },
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+export async function startServerForFile(variables?: Record<string, string>) {
+  const server = await startTestServer(variables);
+  afterAll(server.stop);
+  return server;
+}
+
+export async function startServerForTest(variables?: Record<string, string>) {
+  const server = await startTestServer(variables);
+  onTestFinished(server.stop);
+  return server;
+}
