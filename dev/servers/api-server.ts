@@ -1,0 +1,44 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { waitForPort } from "./ports";
+import {
+  runCommand,
+  SERVER_DIRECTORY,
+  startProcess,
+  type RunningProcess,
+  type Variables,
+} from "./processes";
+
+export function assertServerInstalled(): void {
+  if (!existsSync(path.join(SERVER_DIRECTORY, "node_modules", "tsx"))) {
+    throw new Error("The server's packages are missing. Run: npm ci --prefix server");
+  }
+}
+
+function createServerCommand(name: "migrate" | "serve"): [string, ...string[]] {
+  return [process.execPath, "--import", "tsx", `src/commands/${name}.ts`];
+}
+
+/** Migrates the database, seeds the featured catalogue, and runs the real server from its source. */
+export async function startApiServer(
+  port: number,
+  variables: Variables,
+  onOutput: (text: string) => void,
+): Promise<RunningProcess> {
+  await runCommand(createServerCommand("migrate"), SERVER_DIRECTORY, variables);
+  const server = startProcess(createServerCommand("serve"), {
+    directory: SERVER_DIRECTORY,
+    variables: {
+      MAIL_FROM: "Yashiro <no-reply@example.com>",
+      // Every preview and test shares one client address.
+      CODES_PER_CLIENT_PER_HOUR: "100000",
+      VERIFICATIONS_PER_CLIENT_PER_HOUR: "100000",
+      ...variables,
+      PORT: String(port),
+    },
+    onOutput,
+  });
+  if (await waitForPort(port, server)) return server;
+  throw new Error(`The server ended before it listened on port ${port}.`);
+}
