@@ -4,7 +4,8 @@ const expoPreset = require("jest-expo/jest-preset");
 const ESM_PACKAGES = ["p-limit", "yocto-queue"].join("|");
 
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // Node has no XMLHttpRequest, so tests reach their servers through axios's Node build.
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1", "^axios$": require.resolve("axios") },
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/", "<rootDir>/dist/"],
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),

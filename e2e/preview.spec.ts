@@ -1,0 +1,29 @@
+import { expect, test } from "./support/fixtures";
+
+test("the preview switches tabs", async ({ app, page }) => {
+  await app.open();
+
+  await app.openTab("visits");
+
+  await expect(page).toHaveURL("/visits");
+});
+
+test("a switch of the preview survives a reload", async ({ app, page }) => {
+  await app.open({ route: "/settings", switches: { hasDialer: false } });
+  await app.setSwitches({ isOffline: true });
+
+  await app.reload();
+
+  expect(await page.evaluate(() => window.preview.getSwitches())).toMatchObject({
+    hasDialer: false,
+    isOffline: true,
+  });
+});
+
+test("the preview reaches the real server and its inbox", async ({ app, page, email }) => {
+  await page.request.post("/api/auth/code", { data: { email } });
+
+  const code = await app.waitForCode(email);
+
+  await expect(await page.request.post("/api/auth/verify", { data: { email, code } })).toBeOK();
+});
