@@ -1,3 +1,5 @@
+import { ApiError } from "@/api/api-error";
+
 export type AccountErrorCode =
   "invalidEmail" | "invalidCode" | "rateLimited" | "mailFailed" | "sessionExpired" | "unreachable";
 
@@ -12,5 +14,26 @@ export class AccountError extends Error {
     this.name = "AccountError";
     this.code = code;
     this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+function getErrorCode({ kind, code, status }: ApiError): AccountErrorCode | undefined {
+  if (kind === "unauthorized") return "sessionExpired";
+  if (status === 429) return "rateLimited";
+  if (code === "mail_failed") return "mailFailed";
+  return code === "invalid_code" ? "invalidCode" : undefined;
+}
+
+/** Converts a failure of `request`. A 400 with no code of its own becomes `invalidInputCode`. */
+export async function convertAccountErrors<Result>(
+  request: Promise<Result>,
+  invalidInputCode: AccountErrorCode = "unreachable",
+): Promise<Result> {
+  try {
+    return await request;
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const code = getErrorCode(error) ?? (error.status === 400 ? invalidInputCode : "unreachable");
+    throw new AccountError(code, error.retryAfterSeconds);
   }
 }

@@ -1,4 +1,4 @@
-import type { SyncFailureCause } from "@/model/sync";
+import type { QueueSummary } from "@/store/sync/queue";
 
 export type BackupState =
   "signedOut" | "sessionExpired" | "idle" | "syncing" | "waitingToRetry" | "offline";
@@ -11,7 +11,7 @@ export type SyncProgress =
 /** Why the last run stopped early. */
 export type SyncInterruption = "unreachable" | "diskFull";
 
-export type BackupStatus = {
+export type BackupStatus = QueueSummary & {
   state: BackupState;
   /** Null when signed out. It stays set when the session has expired. */
   email: string | null;
@@ -21,12 +21,6 @@ export type BackupStatus = {
   interruption: SyncInterruption | null;
   /** Null once the timed retries are used up; the next trigger then starts a run. */
   nextRetryAt: number | null;
-  pendingCount: number;
-  failedCount: number;
-  /** The cause of one of the failed items. */
-  failureCause: SyncFailureCause | null;
-  /** Restored photos that still wait for their download. */
-  pendingDownloadCount: number;
   /** When a run last left nothing pending or failed. */
   lastBackupAt: number | null;
 };

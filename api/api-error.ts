@@ -1,0 +1,36 @@
+import { type AxiosRequestConfig, isAxiosError } from "axios";
+import { z } from "zod";
+
+import type { components } from "@/api/schema";
+
+type ProblemCode = components["schemas"]["ProblemCode"];
+
+const problemSchema = z.object({ code: z.string(), retryAfterSeconds: z.number().optional() });
+
+/** "transient" is a lost connection, a timeout, a 5xx, or a reply that is not our server's. */
+export type ApiErrorKind = "transient" | "unauthorized" | "refused";
+
+function classifyStatus(status: number | undefined): ApiErrorKind {
+  if (status === 401) return "unauthorized";
+  const isRefusal = status !== undefined && status >= 400 && status < 500 && status !== 408;
+  return isRefusal ? "refused" : "transient";
+}
+
+export class ApiError extends Error {
+  readonly kind: ApiErrorKind;
+  readonly status: number | undefined;
+  readonly code: ProblemCode | undefined;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(request: AxiosRequestConfig, cause: unknown) {
+    // The axios error is not kept as `cause`, because its config holds the session token.
+    super(`${request.method} ${request.url} failed: ${String(cause)}`);
+    const response = isAxiosError(cause) ? cause.response : undefined;
+    const problem = problemSchema.safeParse(response?.data).data;
+    this.name = "ApiError";
+    this.kind = classifyStatus(response?.status);
+    this.status = response?.status;
+    this.code = problem?.code as ProblemCode | undefined;
+    this.retryAfterSeconds = problem?.retryAfterSeconds;
+  }
+}

@@ -1,0 +1,36 @@
+import type { Coordinates } from "@/model/geo";
+import type { Photo, Visit } from "@/model/visit";
+
+type Tombstone = { id: string; updatedAt: number; deleted: true };
+
+type LiveRecord<Fields> = Fields & { id: string; updatedAt: number; deleted: false };
+
+type VisitFields = Omit<Visit, "photos" | "syncState">;
+
+type PhotoFields = Omit<Photo, "hasLocalFile"> & { sortIndex: number; updatedAt: number };
+
+type CustomShrineFields = Coordinates & { name: string; prefectureCode: number };
+
+export type RemotePhoto =
+  LiveRecord<PhotoFields & { remoteKey: string }> | Omit<Tombstone, "updatedAt">;
+
+export type RemoteVisit = (LiveRecord<VisitFields> | Tombstone) & { photos: RemotePhoto[] };
+
+/** `id` is the shrine's id. */
+export type SavedShrineRecord = { id: string; updatedAt: number; deleted: boolean };
+
+export type RemoteCustomShrine = LiveRecord<CustomShrineFields> | Tombstone;
+
+/** Records as the server holds them, from a pulled page or from the reply to a push. */
+export type RemoteChanges = {
+  visits?: RemoteVisit[];
+  savedShrines?: SavedShrineRecord[];
+  customShrines?: RemoteCustomShrine[];
+};
+
+/** A local row as it is pushed. A deletion sends only its `id` and `updatedAt`. */
+type LocalRecord<Fields> = Fields & { id: string; updatedAt: number; deleted: boolean };
+
+export type LocalVisit = LocalRecord<VisitFields>;
+export type LocalPhoto = LocalRecord<PhotoFields & { visitId: string }>;
+export type LocalCustomShrine = LocalRecord<CustomShrineFields>;

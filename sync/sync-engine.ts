@@ -1,0 +1,133 @@
+import type { AxiosInstance } from "axios";
+import type { StoreApi } from "zustand/vanilla";
+
+import { ApiError } from "@/api/api-error";
+import type { NetworkService, TokenStorage, Unsubscribe } from "@/platform/device-services";
+import { PhotoFileError } from "@/store/photo-files";
+import type { Store } from "@/store/store";
+import { endSession, getAccount } from "@/store/sync/account";
+import { queueRows } from "@/store/sync/queue";
+import { type AccountActions, createAccountActions } from "@/sync/account-actions";
+import type { BackupStatus, SyncProgress } from "@/sync/backup-status";
+import { runSync } from "@/sync/run-sync";
+import { createStatusTracker } from "@/sync/status-tracker";
+import { createSyncScheduler } from "@/sync/sync-scheduler";
+import { createTaskRunner, DEFAULT_CONCURRENCY } from "@/sync/task-runner";
+
+export type SyncEngineOptions = {
+  store: Store;
+  http: AxiosInstance;
+  tokenStorage: TokenStorage;
+  network: NetworkService;
+  /** The most requests that one run has in flight. */
+  concurrency?: number;
+};
+
+export type SyncEngine = AccountActions & {
+  statusStore: StoreApi<BackupStatus>;
+  /** Loads the status, then syncs now, after each edit and on reconnect. Awaits no request. */
+  start(): Promise<void>;
+  /** Aborts the current run and resolves when the engine no longer uses the database. */
+  stop(): Promise<void>;
+  /** Resolves when a run that started after this call has ended. It never rejects. */
+  requestSync(): Promise<void>;
+  retryFailed(): Promise<void>;
+};
+
+export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
+  const { store, http, tokenStorage, network, concurrency = DEFAULT_CONCURRENCY } = options;
+  const { database } = store;
+  const tracker = createStatusTracker(database.reader);
+  let subscriptions: Unsubscribe[] = [];
+  let isStarted = false;
+  let isOnline = true;
+
+  async function isSignedIn(): Promise<boolean> {
+    return (await getAccount(database.reader))?.sessionState === "active";
+  }
+
+  async function expireSession(): Promise<void> {
+    await endSession(database, "expired");
+    await tokenStorage.deleteToken();
+  }
+
+  async function syncAccount(signal: AbortSignal): Promise<void> {
+    const token = await tokenStorage.getToken();
+    // A phone's backup restores the database without the keychain.
+    if (token === null) return expireSession();
+    const runner = createTaskRunner(concurrency);
+    const onProgress = (progress: SyncProgress): void => tracker.setActivity({ progress });
+    try {
+      await runSync({ store, client: { http, token, signal }, runner, onProgress });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.kind === "unauthorized")) throw error;
+      await expireSession();
+    }
+  }
+
+  const scheduler = createSyncScheduler({
+    async executeRun(signal) {
+      if (!isStarted) return;
+      try {
+        if (isOnline && (await isSignedIn())) await syncAccount(signal);
+      } finally {
+        await tracker.reload();
+      }
+      tracker.setActivity({});
+    },
+    onRunFailed(error, retryDelayMs) {
+      const isDiskFull = error instanceof PhotoFileError && error.cause === "diskFull";
+      tracker.setActivity({
+        interruption: isDiskFull ? "diskFull" : "unreachable",
+        nextRetryAt: retryDelayMs === null ? null : store.getTime() + retryDelayMs,
+      });
+    },
+  });
+
+  async function changeSession(callback: () => Promise<void>): Promise<void> {
+    try {
+      await scheduler.runSuspended(callback);
+    } finally {
+      tracker.setActivity({});
+      await tracker.reload();
+      void scheduler.requestRun();
+    }
+  }
+
+  function handleNetworkChange(isNowOnline: boolean): void {
+    const hasReconnected = isNowOnline && !isOnline;
+    isOnline = isNowOnline;
+    tracker.setOnline(isOnline);
+    if (hasReconnected) void scheduler.requestRun();
+  }
+
+  return {
+    ...createAccountActions({ store, http, tokenStorage, changeSession }),
+    statusStore: tracker.statusStore,
+    requestSync: scheduler.requestRun,
+    async start() {
+      // The iOS keychain outlives an uninstall. Without an active session its token is never
+      // sent, so a keychain error here need not fail the launch.
+      if (!(await isSignedIn())) await tokenStorage.deleteToken().catch(() => undefined);
+      await tracker.reload();
+      isStarted = true;
+      subscriptions = [
+        network.subscribe(handleNetworkChange),
+        database.subscribe((kind) => {
+          if (kind === "userEdit" || kind === "sync") void tracker.reload();
+          if (kind === "userEdit") void scheduler.requestRun();
+        }),
+      ];
+      void scheduler.requestRun();
+    },
+    stop() {
+      isStarted = false;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return scheduler.runSuspended(tracker.reload);
+    },
+    async retryFailed() {
+      await database.write("sync", (transaction) => queueRows(transaction, ["failed"]));
+      await scheduler.requestRun();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { Mutex } from "async-mutex";
+
+import { coalesceCalls } from "@/sync/coalesce-calls";
+
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+
+type SchedulerOptions = {
+  /** Rejects when the run has to be retried. */
+  executeRun(signal: AbortSignal): Promise<void>;
+  /** `retryDelayMs` is null once the timed retries are used up. */
+  onRunFailed(error: unknown, retryDelayMs: number | null): void;
+};
+
+export type SyncScheduler = {
+  /** Resolves when a run that started after this call has ended. It never rejects. */
+  requestRun(): Promise<void>;
+  /** Aborts the current run and starts no other until `callback` has settled. */
+  runSuspended<Result>(callback: () => Promise<Result>): Promise<Result>;
+};
+
+/** Executes one run at a time. All requests that arrive during a run share the next one. */
+export function createSyncScheduler({ executeRun, onRunFailed }: SchedulerOptions): SyncScheduler {
+  const mutex = new Mutex();
+  const queueRun = coalesceCalls(startRun, mutex);
+  let controller: AbortController | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryCount = 0;
+  let suspensionCount = 0;
+
+  function scheduleRetry(error: unknown): void {
+    const delayMs = RETRY_DELAYS_MS[retryCount] ?? null;
+    if (delayMs !== null) {
+      retryTimer = setTimeout(() => {
+        retryCount += 1;
+        void queueRun();
+      }, delayMs);
+    }
+    onRunFailed(error, delayMs);
+  }
+
+  async function startRun(): Promise<void> {
+    clearTimeout(retryTimer);
+    if (suspensionCount > 0) return;
+    controller = new AbortController();
+    try {
+      await executeRun(controller.signal);
+    } catch (error) {
+      if (!controller.signal.aborted) scheduleRetry(error);
+    }
+  }
+
+  return {
+    requestRun() {
+      retryCount = 0;
+      return queueRun();
+    },
+    async runSuspended(callback) {
+      suspensionCount += 1;
+      clearTimeout(retryTimer);
+      controller?.abort();
+      try {
+        return await mutex.runExclusive(callback);
+      } finally {
+        suspensionCount -= 1;
+      }
+    },
+  };
+}
