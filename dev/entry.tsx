@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./browser/color-scheme";
 import "./browser/phone.css";
 
 import { registerRootComponent } from "expo";

@@ -22,7 +22,11 @@ export function Pager(props: PagerProps): ReactElement {
   function moveDrag(event: PointerEvent): void {
     if (dragStartX.current === null) return;
     const offset = event.clientX - dragStartX.current;
-    hasDragged.current ||= Math.abs(offset) > DRAG_THRESHOLD;
+    if (!hasDragged.current && Math.abs(offset) > DRAG_THRESHOLD) {
+      hasDragged.current = true;
+      // A phone's pager takes over the touch, so the page does not see a tap.
+      event.target.dispatchEvent(new window.PointerEvent("pointercancel", event.nativeEvent));
+    }
     if (hasDragged.current) setDragOffset(offset);
   }
 

@@ -5,6 +5,7 @@ import type { MapMarker } from "@/model/map";
 type Box = { left: number; right: number; top: number; bottom: number };
 
 const PIN_RADIUS = 16;
+const SELECTED_PIN_RADIUS = 23;
 const LABEL_HEIGHT = 18;
 const LABEL_MAX_WIDTH = 150;
 
@@ -23,13 +24,17 @@ function estimateLabelWidth(label: string): number {
 }
 
 /** Returns the ids of the shrines whose label covers no pin and no other label at `zoom`. */
-export function selectLabelledIds(markers: MapMarker[], zoom: number): Set<string> {
+export function selectLabelledIds(
+  markers: MapMarker[],
+  zoom: number,
+  selectedId?: string,
+): Set<string> {
   const worldSize = 512 * 2 ** zoom;
   const pins = markers.map((marker) => {
     const point = MercatorCoordinate.fromLngLat(marker);
     const [x, y] = [point.x * worldSize, point.y * worldSize];
-    const [left, right] = [x - PIN_RADIUS, x + PIN_RADIUS];
-    return { marker, x, left, right, top: y - PIN_RADIUS, bottom: y + PIN_RADIUS };
+    const radius = marker.id === selectedId ? SELECTED_PIN_RADIUS : PIN_RADIUS;
+    return { marker, x, left: x - radius, right: x + radius, top: y - radius, bottom: y + radius };
   });
 
   const occupiedBoxes: Box[] = [...pins];

@@ -21,7 +21,7 @@ function getPinColors(marker: MapMarker, colors: ThemeColors): [fill: string, ma
   if (marker.status === "visited") return [colors.accent, colors.onAccent];
   if (marker.status === "saved") return [colors.saved, colors.onSaved];
   if (marker.kind === "cluster") return [colors.cluster, colors.onCluster];
-  return [colors.card, colors.textSecondary];
+  return [colors.raised, colors.textSecondary];
 }
 
 export function MapPin(props: MapPinProps): ReactElement {

@@ -19,7 +19,7 @@ export function MapView(props: MapViewProps): ReactElement {
   const { markers, selectedMarkerId, userPosition, isInteractive, themeName } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const { map, zoom, isIdle } = useMap(containerRef, props);
-  const labelledIds = selectLabelledIds(markers, zoom);
+  const labelledIds = selectLabelledIds(markers, zoom, selectedMarkerId);
 
   const isOffline = useStore(device.switches, (switches) => switches.isOffline);
   const reportLoadState = useEffectEvent((hasFailed: boolean) =>

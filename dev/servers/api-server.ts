@@ -3,21 +3,25 @@ import path from "node:path";
 
 import { waitForPort } from "./ports";
 import {
-  runCommand,
   SERVER_DIRECTORY,
   startProcess,
+  type Command,
   type RunningProcess,
   type Variables,
 } from "./processes";
+
+const SERVE_COMMAND: Command = [
+  process.execPath,
+  "--import",
+  "tsx",
+  "src/commands/serve.ts",
+  "--migrate",
+];
 
 export function assertServerInstalled(): void {
   if (!existsSync(path.join(SERVER_DIRECTORY, "node_modules", "tsx"))) {
     throw new Error("The server's packages are missing. Run: npm ci --prefix server");
   }
-}
-
-function createServerCommand(name: "migrate" | "serve"): [string, ...string[]] {
-  return [process.execPath, "--import", "tsx", `src/commands/${name}.ts`];
 }
 
 /** Migrates the database, seeds the featured catalogue, and runs the real server from its source. */
@@ -26,8 +30,7 @@ export async function startApiServer(
   variables: Variables,
   onOutput: (text: string) => void,
 ): Promise<RunningProcess> {
-  await runCommand(createServerCommand("migrate"), SERVER_DIRECTORY, variables);
-  const server = startProcess(createServerCommand("serve"), {
+  const server = startProcess(SERVE_COMMAND, {
     directory: SERVER_DIRECTORY,
     variables: {
       MAIL_FROM: "Yashiro <no-reply@example.com>",

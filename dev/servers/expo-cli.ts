@@ -1,7 +1,7 @@
-import type { Variables } from "./processes";
+import type { Command, Variables } from "./processes";
 
 /** Returns the command line that runs the installed Expo CLI with `args`. */
-export function createExpoCommand(...args: string[]): [string, ...string[]] {
+export function createExpoCommand(...args: string[]): Command {
   return [process.execPath, require.resolve("expo/bin/cli"), ...args];
 }
 

@@ -7,6 +7,8 @@ export const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
 export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, "server");
 export const PREVIEW_DIRECTORY = path.join(REPOSITORY_ROOT, "dev");
 
+export type Command = [executable: string, ...args: string[]];
+
 export type Variables = Record<string, string | undefined>;
 
 export type RunningProcess = {
@@ -23,7 +25,7 @@ function createEnvironment(variables: Variables): SpawnOptions["env"] {
 
 /** Runs a command to its end. The error of a failed command holds its output. */
 export async function runCommand(
-  [command, ...args]: [string, ...string[]],
+  [command, ...args]: Command,
   directory: string,
   variables: Variables,
 ): Promise<void> {
@@ -37,7 +39,7 @@ export async function runCommand(
 
 /** Starts a command in its own process group, so that `stop` also ends its children. */
 export function startProcess(
-  [command, ...args]: [string, ...string[]],
+  [command, ...args]: Command,
   { directory, variables, onOutput }: ProcessOptions,
 ): RunningProcess {
   const child = spawn(command, args, {
