@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { components } from "@/api/schema";
 import type {
+  RemoteChanges,
   RemoteCustomShrine,
   RemotePhoto,
   RemoteVisit,
@@ -9,7 +10,7 @@ import type {
 } from "@/model/sync-records";
 import { VISIT_TAGS } from "@/model/visit";
 
-// Each schema validates a reply and converts it to the model. Its type annotation ties its input
+// Each schema validates a reply and converts it to the model. `satisfies` ties its input
 // to the generated types, so a change on the server fails the type check.
 
 type Schemas = components["schemas"];
@@ -36,6 +37,7 @@ export const photoSchema = z.union([
     .extend({
       // The id becomes a file name.
       id: z.guid(),
+      visitId: z.string(),
       remoteKey: z.string(),
       width: z.int(),
       height: z.int(),
@@ -44,8 +46,8 @@ export const photoSchema = z.union([
       isGoshuin: z.boolean(),
     })
     .transform(({ sortOrder, ...photo }) => ({ ...photo, sortIndex: sortOrder })),
-  tombstoneSchema.omit({ updatedAt: true }),
-]) satisfies z.ZodType<RemotePhoto>;
+  z.object({ id: z.guid(), visitId: z.string(), deleted: z.literal(true) }),
+]) satisfies z.ZodType<RemotePhoto, Schemas["PhotoRecord"]>;
 
 export const visitSchema = z.discriminatedUnion("deleted", [
   liveRecordSchema.extend({
@@ -59,19 +61,19 @@ export const visitSchema = z.discriminatedUnion("deleted", [
     photos: z.array(photoSchema),
   }),
   tombstoneSchema.extend({ photos: z.array(photoSchema) }),
-]) satisfies z.ZodType<RemoteVisit>;
+]) satisfies z.ZodType<RemoteVisit, Schemas["VisitRecord"]>;
 
 export const savedShrineSchema = z
   .object({ shrineId: z.string(), deleted: z.boolean(), updatedAt: instantSchema })
   .transform(({ shrineId, ...record }) => ({
     ...record,
     id: shrineId,
-  })) satisfies z.ZodType<SavedShrineRecord>;
+  })) satisfies z.ZodType<SavedShrineRecord, Schemas["SavedShrineRecord"]>;
 
 export const customShrineSchema = z.discriminatedUnion("deleted", [
   liveRecordSchema.extend(shrineShape),
   tombstoneSchema,
-]) satisfies z.ZodType<RemoteCustomShrine>;
+]) satisfies z.ZodType<RemoteCustomShrine, Schemas["CustomShrineRecord"]>;
 
 export const changePageSchema = z.object({
   visits: z.array(visitSchema),
@@ -79,7 +81,7 @@ export const changePageSchema = z.object({
   customShrines: z.array(customShrineSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
-});
+}) satisfies z.ZodType<RemoteChanges, Schemas["ChangePage"]>;
 
 export function formatInstant(time: number): string {
   return new Date(time).toISOString();

@@ -7,12 +7,12 @@ type LiveRecord<Fields> = Fields & { id: string; updatedAt: number; deleted: fal
 
 type VisitFields = Omit<Visit, "photos" | "syncState">;
 
-type PhotoFields = Omit<Photo, "hasLocalFile"> & { sortIndex: number; updatedAt: number };
+type PhotoFields = Omit<Photo, "hasLocalFile"> & { visitId: string; sortIndex: number };
 
 type CustomShrineFields = Coordinates & { name: string; prefectureCode: number };
 
 export type RemotePhoto =
-  LiveRecord<PhotoFields & { remoteKey: string }> | Omit<Tombstone, "updatedAt">;
+  LiveRecord<PhotoFields & { remoteKey: string }> | { id: string; visitId: string; deleted: true };
 
 export type RemoteVisit = (LiveRecord<VisitFields> | Tombstone) & { photos: RemotePhoto[] };
 
@@ -32,5 +32,5 @@ export type RemoteChanges = {
 type LocalRecord<Fields> = Fields & { id: string; updatedAt: number; deleted: boolean };
 
 export type LocalVisit = LocalRecord<VisitFields>;
-export type LocalPhoto = LocalRecord<PhotoFields & { visitId: string }>;
+export type LocalPhoto = LocalRecord<PhotoFields>;
 export type LocalCustomShrine = LocalRecord<CustomShrineFields>;

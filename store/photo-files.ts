@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import { and, inArray } from "drizzle-orm";
 
 import { calculatePhotoSize, calculateThumbnailSize, JPEG_QUALITY } from "@/model/photo-size";
@@ -26,8 +26,9 @@ export type PhotoOptions = Pick<Photo, "takenAt"> & Pick<JpegOptions, "rotationD
 /** The platforms report a full disk in different words, so the free space decides the cause. */
 const FULL_DISK_FREE_BYTE_COUNT = 20 * 1024 * 1024;
 
-/** A decoded camera image takes up to 200 MB, so the app holds one at a time. */
-const decodeMutex = new Mutex();
+/** A decoded camera image takes up to 200 MB and is held alone. A stored photo takes 17 MB. */
+const DECODE_WEIGHTS = { sourceImage: 3, storedPhoto: 1 };
+const decodeSemaphore = new Semaphore(DECODE_WEIGHTS.sourceImage);
 
 export function getPhotoFileName(photoId: string): string {
   return `${photoId}.jpg`;
@@ -87,16 +88,17 @@ export async function deleteOrphanPhotoFiles(store: Store): Promise<void> {
 function runWithDecodedImage<Result>(
   store: Store,
   uri: string,
+  kind: keyof typeof DECODE_WEIGHTS,
   callback: (image: DecodedImage) => Promise<Result>,
 ): Promise<Result> {
-  return decodeMutex.runExclusive(async () => {
+  return decodeSemaphore.runExclusive(async () => {
     const image = await store.images.decodeImage(uri);
     try {
       return await callback(image);
     } finally {
       image.release();
     }
-  });
+  }, DECODE_WEIGHTS[kind]);
 }
 
 /** Runs `writeFiles`. If it fails, deletes the photo's files and throws a `PhotoFileError`. */
@@ -136,7 +138,7 @@ export function createPhoto(
 ): Promise<Photo> {
   const id = store.createUuid();
   return writeAllOrNothing(store, id, () =>
-    runWithDecodedImage(store, sourceUri, async (image) => {
+    runWithDecodedImage(store, sourceUri, "sourceImage", async (image) => {
       const size = calculatePhotoSize(
         transform.crop ?? getRotatedSize(image, transform.rotationDegrees),
       );
@@ -163,7 +165,8 @@ export async function storePhotoBytes(store: Store, id: string, bytes: Uint8Arra
   const fileName = getPhotoFileName(id);
   await writeAllOrNothing(store, id, async () => {
     await store.photoDirectory.writeFile(fileName, bytes);
-    await runWithDecodedImage(store, store.photoDirectory.getUri(fileName), (image) =>
+    const uri = store.photoDirectory.getUri(fileName);
+    await runWithDecodedImage(store, uri, "storedPhoto", (image) =>
       writeJpeg(store, image, getThumbnailFileName(id), { size: calculateThumbnailSize(image) }),
     );
   });

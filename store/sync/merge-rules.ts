@@ -55,21 +55,19 @@ export function mergeCustomShrine(
 }
 
 /** A photo's tombstone is final: `updatedAt` decides only its order and its goshuin mark. */
-function mergePhoto(local: PhotoRow | undefined, remote: RemotePhoto, visitId: string): PhotoRow {
+function mergePhoto(local: PhotoRow | undefined, remote: RemotePhoto): PhotoRow {
   // An unknown photo's tombstone is stored too, so that importing an archive cannot add the photo.
-  if (remote.deleted) return { ...EMPTY_PHOTO, ...remote, visitId, ...SYNCED };
+  if (remote.deleted) return { ...EMPTY_PHOTO, ...remote, ...SYNCED };
   if (local && (local.deleted || isNewerVersion(local, remote))) {
     return queueRow({ ...local, remoteKey: remote.remoteKey });
   }
-  return { ...remote, visitId, hasLocalFile: local?.hasLocalFile ?? false, ...SYNCED };
+  return { ...remote, hasLocalFile: local?.hasLocalFile ?? false, ...SYNCED };
 }
 
 /** Merges all photos of one visit. A local photo that the server has lost is uploaded again. */
 export function mergeVisitPhotos(localRows: PhotoRow[], remote: RemoteVisit): PhotoRow[] {
   const localById = new Map(localRows.map((row) => [row.id, row]));
-  const mergedRows = remote.photos.map((photo) =>
-    mergePhoto(localById.get(photo.id), photo, remote.id),
-  );
+  const mergedRows = remote.photos.map((photo) => mergePhoto(localById.get(photo.id), photo));
   // The server does not list the photos of a deleted visit, so their absence says nothing.
   if (remote.deleted) return mergedRows;
 

@@ -2,10 +2,10 @@ import { createCustomShrineId, deleteCustomShrine, saveCustomShrine } from "@/st
 import { setShrineSaved } from "@/store/saved-shrines";
 import { countUserData } from "@/store/user-data";
 import { deleteVisit, setPhotoGoshuin } from "@/store/visits";
+import type { TestDevice } from "@/tests/support/test-device";
 import { createSmallPhoto, editVisit, listPhotoIds, openEditor } from "@/tests/support/visit-edits";
 
 import { EMAIL, HOUR_MS, recordVisitWithPhotos, setUpSyncFixture } from "./support/sync-fixture";
-import type { TestDevice } from "./support/test-device";
 
 const fixture = setUpSyncFixture();
 

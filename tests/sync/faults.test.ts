@@ -1,8 +1,8 @@
 import { getPhotoFileName } from "@/store/photo-files";
+import type { TestDevice } from "@/tests/support/test-device";
 import { editVisit, listPhotoIds, recordVisit } from "@/tests/support/visit-edits";
 
 import { EMAIL, recordVisitWithPhotos, setUpSyncFixture } from "./support/sync-fixture";
-import type { TestDevice } from "./support/test-device";
 
 const fixture = setUpSyncFixture();
 

@@ -1,8 +1,11 @@
 import type { Fault } from "@/dev/memory-server/faults";
 import { type MemoryServer, startMemoryServer } from "@/dev/memory-server/memory-server";
+import {
+  startTestDevice,
+  type TestDevice,
+  type TestDeviceOptions,
+} from "@/tests/support/test-device";
 import { createSmallPhoto, recordVisit } from "@/tests/support/visit-edits";
-
-import { startTestDevice, type TestDevice, type TestDeviceOptions } from "./test-device";
 
 export const EMAIL = "aoi@example.com";
 export const OTHER_EMAIL = "ren@example.com";
