@@ -1,7 +1,7 @@
 import type { AxiosInstance, AxiosRequestConfig } from "axios";
 
 import type { Catalogue, CatalogueShrine, CatalogueVersion } from "@/model/catalogue";
-import { forEachBatch, yieldToEventLoop } from "@/model/catalogue-batches";
+import { forEachBatch, yieldIfDue } from "@/model/catalogue-batches";
 import {
   catalogueEnvelopeSchema,
   catalogueShrineSchema,
@@ -11,7 +11,7 @@ import {
 const VERSION_TIMEOUT_MS = 15_000;
 /** Allows the compressed national catalogue to arrive at about 100 kbit/s. */
 const DOWNLOAD_TIMEOUT_MS = 300_000;
-const VALIDATION_BATCH_SIZE = 500;
+const VALIDATION_BATCH_SIZE = 200;
 
 /** The server answered, but its body is not a usable catalogue. */
 export class InvalidCatalogueError extends Error {}
@@ -34,7 +34,7 @@ async function fetchDocument<Document>(
 
 /** Validates a `GET /catalogue` body in batches, so that the app stays responsive. */
 export async function parseCatalogue(json: unknown): Promise<Catalogue> {
-  await yieldToEventLoop();
+  await yieldIfDue();
   const envelope = catalogueEnvelopeSchema.parse(json);
   const shrinesById = new Map<string, CatalogueShrine>();
   await forEachBatch(envelope.shrines, VALIDATION_BATCH_SIZE, (batch) => {

@@ -1,10 +1,9 @@
-import { yieldToEventLoop } from "@/model/catalogue-batches";
+import { yieldIfDue } from "@/model/catalogue-batches";
 import { convertToRadians, type Coordinates } from "@/model/geo";
 
 export type UnitVector = { x: number; y: number; z: number };
 
 const MAX_BLOCK_SIZE = 128;
-const MIN_YIELD_SIZE = 2000;
 
 /**
  * The straight-line distance between unit vectors grows with the haversine distance and needs only
@@ -42,7 +41,7 @@ export async function partitionIntoBlocks<Point extends Coordinates>(
   points: Point[],
 ): Promise<Point[][]> {
   if (points.length <= MAX_BLOCK_SIZE) return [points];
-  if (points.length >= MIN_YIELD_SIZE) await yieldToEventLoop();
+  await yieldIfDue();
 
   const lat = measureAxis(points, "lat");
   const lng = measureAxis(points, "lng");

@@ -43,6 +43,11 @@ export type CatalogueMeta = CatalogueVersion & {
   attribution: string;
 };
 
+/** From this prominence, a shrine can be listed among the best-known matches. */
+export const WELL_KNOWN_PROMINENCE = 20;
+/** From this prominence, a shrine that matches by an alias can lead the results. */
+export const FAMOUS_PROMINENCE = 50;
+
 function compareVersions(left: string, right: string): number {
   const leftParts = left.split(".").map(Number);
   const rightParts = right.split(".").map(Number);

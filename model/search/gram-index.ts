@@ -1,5 +1,8 @@
 import { forEachBatch } from "@/model/catalogue-batches";
 
+/** "name" indexes every name and reading; "highlight" the aliases and the well-known names. */
+export type GramField = "name" | "highlight";
+
 /**
  * A substring of the search terms. A rare gram lists the shrines that hold it. A common one has no
  * list; each of its one-character extensions is a gram instead. So any text that occurs in a term
@@ -12,16 +15,21 @@ export type GramStatistics = { gram: string; shrineCount: number; isRare: boolea
 /** `gram` is the rare gram whose shrines include every match, or null for a common pattern. */
 export type GramSelection = { gram: string | null; shrineCount: number };
 
-type IndexedTerm = { characters: string[]; shrineNumbers: number[]; offsets: number[] };
+/** `offsets` are the positions in `text` at which a gram of the current length may start. */
+type IndexedTerm = { text: string; shrineNumbers: number[]; offsets: number[] };
 
-const RARE_GRAM_SHARE = 0.04;
+/** About where reading a gram's shrines costs as much as scanning for a page of matches. */
+const RARE_GRAM_SHARE = 0.03;
 const MIN_RARE_GRAM_LIMIT = 32;
 const MAX_LOOKUP_LENGTH = 20;
-const TERM_BATCH_SIZE = 1000;
-const GRAM_BATCH_SIZE = 200;
+const TERM_BATCH_SIZE = 500;
+const GRAM_BATCH_SIZE = 20;
+/** Grams are saved whenever they hold this many shrine numbers. */
+const SAVE_THRESHOLD = 20_000;
 
-function getGram(term: IndexedTerm, offset: number, length: number): string {
-  return term.characters.slice(offset, offset + length).join("");
+/** Gives every character one UTF-16 unit, so that no gram splits a surrogate pair. */
+function replaceAstralCharacters(text: string): string {
+  return text.replace(/[\u{10000}-\u{10ffff}]/gu, "\ufffd");
 }
 
 /** Groups `terms` by their grams of `length` characters that extend one of `commonGrams`. */
@@ -35,14 +43,14 @@ async function groupTermsByGram(
     for (const term of batch) {
       term.offsets = term.offsets.filter(
         (offset) =>
-          offset + length <= term.characters.length &&
-          commonGrams.has(getGram(term, offset, length - 1)),
+          offset + length <= term.text.length &&
+          commonGrams.has(term.text.slice(offset, offset + length - 1)),
       );
       for (const offset of term.offsets) {
-        const gram = getGram(term, offset, length);
+        const gram = term.text.slice(offset, offset + length);
         const gramTerms = termsByGram.get(gram);
         if (!gramTerms) termsByGram.set(gram, [term]);
-        else if (gramTerms.at(-1) !== term) gramTerms.push(term);
+        else if (gramTerms[gramTerms.length - 1] !== term) gramTerms.push(term);
       }
     }
   });
@@ -53,11 +61,15 @@ function createGram(gram: string, terms: IndexedTerm[], rareGramLimit: number): 
   // Counts a shrine once per term, which is close enough for choosing a query plan.
   const shrineCount = terms.reduce((sum, term) => sum + term.shrineNumbers.length, 0);
   if (shrineCount > rareGramLimit) return { gram, shrineCount, shrineNumbers: null };
-  const shrineNumbers = [...new Set(terms.flatMap((term) => term.shrineNumbers))];
-  return { gram, shrineCount, shrineNumbers: shrineNumbers.sort((left, right) => left - right) };
+  const shrineNumbers = new Set<number>();
+  for (const term of terms) term.shrineNumbers.forEach((number) => shrineNumbers.add(number));
+  return { gram, shrineCount, shrineNumbers: [...shrineNumbers] };
 }
 
-/** Builds the grams of each length in turn and passes them to `saveGrams` in small batches. */
+/**
+ * Builds the grams of each length in turn, and passes them to `saveGrams` in batches with an
+ * estimate of the finished fraction.
+ */
 export async function buildGramIndex(
   shrineNumbersByTerm: Map<string, number[]>,
   shrineCount: number,
@@ -65,48 +77,60 @@ export async function buildGramIndex(
 ): Promise<void> {
   const rareGramLimit = Math.max(MIN_RARE_GRAM_LIMIT, shrineCount * RARE_GRAM_SHARE);
   let terms: IndexedTerm[] = [];
-  await forEachBatch([...shrineNumbersByTerm], TERM_BATCH_SIZE, (batch) => {
-    for (const [term, shrineNumbers] of batch) {
-      const characters = [...term];
-      terms.push({ characters, shrineNumbers, offsets: characters.map((_, offset) => offset) });
+  await forEachBatch([...shrineNumbersByTerm.keys()], TERM_BATCH_SIZE, (batch) => {
+    for (const term of batch) {
+      const text = replaceAstralCharacters(term);
+      const offsets = text.split("").map((_, offset) => offset);
+      terms.push({ text, offsets, shrineNumbers: shrineNumbersByTerm.get(term) ?? [] });
     }
   });
 
-  let commonGrams = new Set([""]);
-  for (let length = 1; commonGrams.size > 0; length += 1) {
+  const commonGrams = new Set([""]);
+  const unsavedGrams: Gram[] = [];
+  let unsavedNumberCount = 0;
+  for (let length = 1; terms.length > 0; length += 1) {
     const termsByGram = await groupTermsByGram(terms, length, commonGrams);
-    const nextCommonGrams = new Set<string>();
     await forEachBatch([...termsByGram], GRAM_BATCH_SIZE, async (batch) => {
-      const grams = batch.map(([gram, gramTerms]) => createGram(gram, gramTerms, rareGramLimit));
-      grams.filter((gram) => !gram.shrineNumbers).forEach(({ gram }) => nextCommonGrams.add(gram));
-      // The final length is unknown, and each length costs less than the one before.
-      await saveGrams(grams, 1 - 1 / (1 + length / 2));
+      for (const [text, gramTerms] of batch) {
+        const gram = createGram(text, gramTerms, rareGramLimit);
+        if (!gram.shrineNumbers) commonGrams.add(text);
+        unsavedGrams.push(gram);
+        unsavedNumberCount += gram.shrineNumbers?.length ?? 0;
+      }
+      if (unsavedNumberCount < SAVE_THRESHOLD) return;
+      unsavedNumberCount = 0;
+      // The final length is unknown, but each length costs less than the one before.
+      await saveGrams(unsavedGrams.splice(0), length / (length + 2));
     });
-    commonGrams = nextCommonGrams;
     terms = terms.filter((term) => term.offsets.length > 0);
   }
+  await saveGrams(unsavedGrams, 1);
 }
 
-function truncatePattern(pattern: string): string[] {
-  return [...pattern].slice(0, MAX_LOOKUP_LENGTH);
+function createLookupText(pattern: string): string {
+  return replaceAstralCharacters(pattern).slice(0, MAX_LOOKUP_LENGTH);
 }
 
 /** Returns the substrings of `pattern` to look up in the index. */
 export function listLookupGrams(pattern: string): string[] {
-  const characters = truncatePattern(pattern);
-  return characters.flatMap((_, start) => {
-    let gram = "";
-    return characters.slice(start).map((character) => (gram += character));
-  });
+  const text = createLookupText(pattern);
+  const grams: string[] = [];
+  for (let start = 0; start < text.length; start += 1) {
+    for (let end = start + 1; end <= text.length; end += 1) grams.push(text.slice(start, end));
+  }
+  return grams;
 }
 
 /** Picks the rarest gram of `pattern`. Returns null when no term can hold the pattern. */
 export function selectGram(pattern: string, statistics: GramStatistics[]): GramSelection | null {
-  const [rarestGram] = statistics
-    .filter(({ gram, isRare }) => isRare && pattern.includes(gram))
-    .sort((left, right) => left.shrineCount - right.shrineCount);
-  if (rarestGram) return rarestGram;
-  const lookupText = truncatePattern(pattern).join("");
-  const commonGram = statistics.find(({ gram }) => gram === lookupText);
-  return commonGram ? { gram: null, shrineCount: commonGram.shrineCount } : null;
+  const text = createLookupText(pattern);
+  const grams = statistics.filter(({ gram }) => text.includes(gram));
+  const commonGram = grams.find(({ gram, isRare }) => !isRare && gram === text);
+  if (commonGram) return { gram: null, shrineCount: commonGram.shrineCount };
+
+  const rareGrams = grams.filter((gram) => gram.isRare);
+  if (!rareGrams.some(({ gram }) => text.startsWith(gram))) return null;
+  return rareGrams.reduce((rarest, gram) =>
+    gram.shrineCount < rarest.shrineCount ? gram : rarest,
+  );
 }

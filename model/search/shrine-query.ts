@@ -41,6 +41,10 @@ export function getSortOrigin(query: ShrineQuery): Coordinates | null {
   return query.sortOrder === "distance" ? query.origin : null;
 }
 
+export function hasFilter({ visitedFilter, isSavedOnly, prefectureCode }: ShrineQuery): boolean {
+  return visitedFilter !== "all" || isSavedOnly || prefectureCode !== null;
+}
+
 export function matchesVisitedFilter(isVisited: boolean, visitedFilter: VisitedFilter): boolean {
   return visitedFilter === "all" || isVisited === (visitedFilter === "visited");
 }

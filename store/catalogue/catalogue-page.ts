@@ -1,11 +1,10 @@
-import { and, sql, type SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 import { convertToUnitVector, type UnitVector } from "@/model/catalogue-blocks";
 import { getSortOrigin, type ShrineCursor, type ShrineQuery } from "@/model/search/shrine-query";
-import { shrines } from "@/store/catalogue/catalogue-tables";
 import type { QueryPlan } from "@/store/catalogue/query-plan";
 import { buildFilterCondition, buildPatternCondition } from "@/store/catalogue/shrine-conditions";
-import { SUMMARY_FIELDS, type SortedShrine } from "@/store/catalogue/shrine-summary";
+import { selectSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
 export type PageRequest = {
@@ -15,74 +14,60 @@ export type PageRequest = {
   limit: number;
 };
 
-const MIN_BLOCK_COUNT = 6;
-const BLOCK_GROWTH_FACTOR = 4;
+const MIN_BLOCK_COUNT = 4;
+const BLOCK_GROWTH_FACTOR = 3;
 
-export function buildMatchCondition(query: ShrineQuery, { patterns }: QueryPlan): SQL | undefined {
-  return and(
-    patterns.length > 0 ? buildPatternCondition(shrines.nameTerms, patterns) : undefined,
-    buildFilterCondition(shrines, query),
-  );
+export function buildMatchCondition(query: ShrineQuery, { patterns }: QueryPlan): SQL {
+  const filterCondition = buildFilterCondition("shrines", query);
+  if (patterns.length === 0) return filterCondition;
+  return sql`${buildPatternCondition("name_terms", patterns)} and ${filterCondition}`;
 }
 
-/** Sums `buildTerm` squared over the three axes. */
-function buildSquareSum(buildTerm: (axis: keyof UnitVector) => SQL): SQL {
-  const terms = (["x", "y", "z"] as const).map(buildTerm);
-  return sql.join(
-    terms.map((term) => sql`${term} * ${term}`),
-    sql` + `,
-  );
-}
-
-function buildSquaredChord(origin: UnitVector): SQL {
-  return buildSquareSum((axis) => sql`(${shrines[axis]} - ${origin[axis]})`);
+function buildSquaredChord({ x, y, z }: UnitVector): SQL {
+  return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z})`;
 }
 
 /**
- * Restricts a query to the `blockCount` nearest blocks that reach past `cursor`, and to shrines
- * nearer than the last of those blocks: no shrine in another block can come before them.
+ * Joins the shrines of the `blockCount` nearest blocks that reach past `cursor`. It keeps those
+ * nearer than the last of these blocks, since no shrine in another block can come before them.
  */
-function buildBlockCondition(
+function buildBlockSource(
   origin: UnitVector,
   cursor: ShrineCursor | null,
   blockCount: number,
-): { source: SQL; condition: SQL } {
-  const buildOffset = (axis: keyof UnitVector): SQL => sql`abs(${sql.raw(axis)} - ${origin[axis]})`;
-  const minDistance = buildSquareSum(
-    (axis) => sql`max(${buildOffset(axis)} - ${sql.raw(`half_${axis}`)}, 0)`,
-  );
-  const maxDistance = buildSquareSum(
-    (axis) => sql`(${buildOffset(axis)} + ${sql.raw(`half_${axis}`)})`,
-  );
-  return {
-    source: sql`(
-      select first_number, last_number, max(min_distance) over () as distance_limit from (
-        select first_number, last_number, ${minDistance} as min_distance from shrine_blocks
-        where ${cursor ? sql`${maxDistance} >= ${cursor.sortValue}` : sql`true`}
-        order by min_distance limit ${blockCount}))`,
-    condition: sql`${shrines.number} between first_number and last_number
-      and ${buildSquaredChord(origin)} < distance_limit`,
-  };
+): SQL {
+  const reachesCursor = cursor
+    ? sql`(dx + half_x) * (dx + half_x) + (dy + half_y) * (dy + half_y)
+        + (dz + half_z) * (dz + half_z) >= ${cursor.sortValue}`
+    : sql`true`;
+  return sql`(
+    select first_number, last_number, max(min_distance) over () as distance_limit from (
+      select first_number, last_number,
+        iif(dx > half_x, (dx - half_x) * (dx - half_x), 0)
+        + iif(dy > half_y, (dy - half_y) * (dy - half_y), 0)
+        + iif(dz > half_z, (dz - half_z) * (dz - half_z), 0) as min_distance
+      from (select *, abs(x - ${origin.x}) as dx, abs(y - ${origin.y}) as dy,
+        abs(z - ${origin.z}) as dz from shrine_blocks)
+      where ${reachesCursor} order by min_distance limit ${blockCount}))
+    cross join shrines on number between first_number and last_number
+      and ${buildSquaredChord(origin)} < distance_limit`;
 }
 
 function selectPage(
   reader: QueryBuilder,
   { query, plan, cursor, limit }: PageRequest,
-  { sortValue, condition, source }: { sortValue: SQL; condition?: SQL; source?: SQL },
+  sortValue: SQL,
+  source: SQL = sql`shrines`,
 ): Promise<SortedShrine[]> {
-  const selection = reader.select({
-    shrine: SUMMARY_FIELDS,
-    sortValue: sql<SortedShrine["sortValue"]>`${sortValue}`.as("sort_value"),
-  });
-  // SQLite never reorders a cross join, so `source` drives the query.
-  const rows = source ? selection.from(source).crossJoin(shrines) : selection.from(shrines);
   const cursorCondition = cursor
-    ? sql`(sort_value, ${shrines.id}) > (${cursor.sortValue}, ${cursor.id})`
+    ? sql`and (sort_value, id) > (${cursor.sortValue}, ${cursor.id})`
     : undefined;
-  return rows
-    .where(and(condition, buildMatchCondition(query, plan), cursorCondition))
-    .orderBy(sql`sort_value`, shrines.id)
-    .limit(limit);
+  return selectSummaries(
+    reader,
+    sql`${sortValue} as sort_value`,
+    sql`from ${source} where ${buildMatchCondition(query, plan)} ${cursorCondition}
+      order by sort_value, id limit ${limit}`,
+  );
 }
 
 /** Widens the search by blocks until the page is full; the last round reads every shrine. */
@@ -93,39 +78,33 @@ async function selectNearestPage(
 ): Promise<SortedShrine[]> {
   const { plan, cursor, limit } = request;
   const sortValue = buildSquaredChord(origin);
-  const matchesPerBlock = (plan.selectivity * plan.shrineCount) / plan.blockCount;
+  const matchesPerBlock = plan.matchCount / plan.blockCount;
   let blockCount = MIN_BLOCK_COUNT + Math.ceil((2 * limit) / matchesPerBlock);
   for (; blockCount < plan.blockCount; blockCount *= BLOCK_GROWTH_FACTOR) {
-    const rows = await selectPage(reader, request, {
-      sortValue,
-      ...buildBlockCondition(origin, cursor, blockCount),
-    });
+    const source = buildBlockSource(origin, cursor, blockCount);
+    const rows = await selectPage(reader, request, sortValue, source);
     if (rows.length === limit) return rows;
   }
-  return selectPage(reader, request, { sortValue });
+  return selectPage(reader, request, sortValue);
 }
 
 /**
- * Returns the catalogue's matches after `cursor`. Few candidates are read and sorted; otherwise the
- * shrines are scanned in order until the page is full.
+ * Returns the catalogue's matches after `cursor`. The plan's candidates are read and sorted;
+ * without candidates, the shrines are scanned in order until the page is full.
  */
 export function selectCataloguePage(
   reader: QueryBuilder,
   request: PageRequest,
 ): Promise<SortedShrine[]> {
-  const { query, plan, limit } = request;
-  const origin = getSortOrigin(query);
-  const sortKey = query.language === "ja" ? shrines.sortKeyJa : shrines.sortKeyEn;
-  const expectedScanLength = limit / plan.selectivity;
-  // Rare text may match far fewer shrines than its gram does, which would make a scan long.
-  const isScanRisky = plan.textCandidates !== null || query.prefectureCode !== null;
-
-  if (plan.candidates && (isScanRisky || plan.candidates.shrineCount < expectedScanLength)) {
-    // The unary plus keeps SQLite from scanning the sort key's index instead.
-    const sortValue = origin ? buildSquaredChord(convertToUnitVector(origin)) : sql`+${sortKey}`;
-    return selectPage(reader, request, { sortValue, condition: plan.candidates.condition });
+  const source = request.plan.candidates?.source;
+  const position = getSortOrigin(request.query);
+  if (!position) {
+    const sortKey = sql.raw(`sort_key_${request.query.language}`);
+    // The unary plus keeps SQLite from scanning the sort key's index instead of the candidates.
+    return selectPage(reader, request, source ? sql`+${sortKey}` : sortKey, source);
   }
-  return origin
-    ? selectNearestPage(reader, request, convertToUnitVector(origin))
-    : selectPage(reader, request, { sortValue: sql`${sortKey}` });
+  const origin = convertToUnitVector(position);
+  return source
+    ? selectPage(reader, request, buildSquaredChord(origin), source)
+    : selectNearestPage(reader, request, origin);
 }

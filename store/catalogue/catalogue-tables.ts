@@ -1,6 +1,7 @@
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { CatalogueKind, ShrineDetailFields } from "@/model/catalogue";
+import type { GramField } from "@/model/search/gram-index";
 
 export const catalogueMeta = sqliteTable("catalogue_meta", {
   version: text("version").notNull(),
@@ -87,7 +88,8 @@ export const shrineDetails = sqliteTable("shrine_details", {
 });
 
 export const searchGrams = sqliteTable("search_grams", {
-  gram: text("gram").primaryKey(),
+  field: text("field").$type<GramField>().notNull(),
+  gram: text("gram").notNull(),
   shrineCount: integer("shrine_count").notNull(),
   shrineNumbers: text("shrine_numbers", { mode: "json" }).$type<number[]>(),
 });

@@ -1,14 +1,13 @@
-import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
+import { and, or, sql, type SQL } from "drizzle-orm";
 
 import { createLooseInterpretations, type SearchToken } from "@/model/search/loose-search";
 import type { SearchSuggestion, ShrineQuery } from "@/model/search/shrine-query";
-import { shrineDetails, shrines } from "@/store/catalogue/catalogue-tables";
 import {
   buildFilterCondition,
   buildPatternCondition,
   buildTermsCondition,
 } from "@/store/catalogue/shrine-conditions";
-import { SUMMARY_FIELDS } from "@/store/catalogue/shrine-summary";
+import { selectSummaries } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
 const MAX_SUGGESTION_COUNT = 50;
@@ -18,10 +17,7 @@ function buildInterpretationCondition(tokens: SearchToken[]): SQL | undefined {
   return and(
     buildTermsCondition(tokens.flatMap((token) => token.namePatterns)),
     ...tokens.map(({ namePatterns, areaPatterns }) =>
-      or(
-        buildTermsCondition(namePatterns),
-        buildPatternCondition(shrineDetails.areaTerms, areaPatterns),
-      ),
+      or(buildTermsCondition(namePatterns), buildPatternCondition("area_terms", areaPatterns)),
     ),
   );
 }
@@ -39,22 +35,13 @@ export async function findLooseSuggestions(
   const shortestPatterns = patterns.filter(
     (pattern) => !patterns.some((other) => other !== pattern && pattern.includes(other)),
   );
-  const rows = await reader
-    .select(SUMMARY_FIELDS)
-    .from(shrines)
-    .crossJoin(shrineDetails)
-    .where(
-      and(
-        buildTermsCondition(shortestPatterns),
-        buildFilterCondition(shrines, query),
-        eq(shrineDetails.number, shrines.number),
-        or(...interpretations.map(buildInterpretationCondition)),
-      ),
-    )
-    .orderBy(
-      desc(sql`+${shrines.prominence}`),
-      query.language === "ja" ? shrines.sortKeyJa : shrines.sortKeyEn,
-    )
-    .limit(MAX_SUGGESTION_COUNT);
-  return rows.map((shrine) => ({ shrine, matchedAlias: null, isLeading: false }));
+  const rows = await selectSummaries(
+    reader,
+    sql`+prominence as rank`,
+    sql`from shrines cross join shrine_details using (number)
+      where ${buildTermsCondition(shortestPatterns)} and ${buildFilterCondition("shrines", query)}
+        and ${or(...interpretations.map(buildInterpretationCondition))}
+      order by rank desc, ${sql.raw(`sort_key_${query.language}`)} limit ${MAX_SUGGESTION_COUNT}`,
+  );
+  return rows.map(({ shrine }) => ({ shrine, matchedAlias: null, isLeading: false }));
 }

@@ -4,7 +4,6 @@ import type { PinStatus } from "@/model/map";
 import type { ShrineGroup } from "@/model/map-clusters";
 import { MAX_PRECOMPUTED_ZOOM, STREET_ZOOM, type MapGrid } from "@/model/map-grid";
 import type { VisitedFilter } from "@/model/shrine";
-import { shrines } from "@/store/catalogue/catalogue-tables";
 import {
   buildSavedCondition,
   buildVisitedCondition,
@@ -16,8 +15,8 @@ import type { QueryBuilder } from "@/store/database";
 type GroupRow = [status: PinStatus, count: number, mapX: number, mapY: number, numberSum: number];
 
 const PIN_STATUS = sql`case
-  when ${buildVisitedCondition(shrines.id)} then 'visited'
-  when ${buildSavedCondition(shrines.id)} then 'saved'
+  when ${buildVisitedCondition("shrines.id")} then 'visited'
+  when ${buildSavedCondition("shrines.id")} then 'saved'
   else 'unvisited' end`;
 
 /** Selects the shrines of the loaded cells from `source`, as rows shaped like `map_cells`. */

@@ -1,3 +1,5 @@
+import { inArray } from "drizzle-orm";
+
 import type { Language } from "@/model/language";
 import type { MapMarker, MapViewport, PinStatus } from "@/model/map";
 import { arrangeGroups, type PlacedGroup, type ShrineGroup } from "@/model/map-clusters";
@@ -7,7 +9,7 @@ import { matchesVisitedFilter } from "@/model/search/shrine-query";
 import type { ShrineIdentity, ShrineSummary, VisitedFilter } from "@/model/shrine";
 import { shrines } from "@/store/catalogue/catalogue-tables";
 import { listCatalogueGroups } from "@/store/catalogue/map-groups";
-import { buildListCondition } from "@/store/catalogue/shrine-conditions";
+import { buildList } from "@/store/catalogue/shrine-conditions";
 import { listCustomSummaries } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
@@ -36,7 +38,7 @@ async function listPinShrines(
   return reader
     .select({ number, id, name, nameEn, lat, lng })
     .from(shrines)
-    .where(buildListCondition(number, numbers));
+    .where(inArray(number, buildList(numbers)));
 }
 
 function createClusterMarker(group: PlacedGroup, zoom: number): MapMarker {

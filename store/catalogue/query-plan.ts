@@ -1,30 +1,34 @@
 import { sql, type SQL } from "drizzle-orm";
 
-import { listLookupGrams, selectGram, type GramStatistics } from "@/model/search/gram-index";
+import {
+  listLookupGrams,
+  selectGram,
+  type GramField,
+  type GramStatistics,
+} from "@/model/search/gram-index";
 import { createSearchPatterns } from "@/model/search/search-patterns";
 import type { ShrineQuery } from "@/model/search/shrine-query";
-import { shrines } from "@/store/catalogue/catalogue-tables";
 import { SAVED_SHRINE_IDS, VISITED_SHRINE_IDS } from "@/store/catalogue/shrine-conditions";
 import type { QueryBuilder } from "@/store/database";
 
-/** An indexed set of shrines that includes every match. */
-export type CandidateSet = { condition: SQL; shrineCount: number };
+/** A FROM clause whose rows of `shrines` include every match. */
+export type CandidateSet = { source: SQL; shrineCount: number };
+
+/** `candidates` is null when the text is so common that a scan soon meets enough matches. */
+type TextPlan = { candidates: CandidateSet | null; shrineCount: number };
 
 export type QueryPlan = {
   patterns: string[];
-  /** Null when the text is blank, or so common that a scan meets matches at once. */
-  textCandidates: CandidateSet | null;
-  /** The smallest set among the text's and the filters'. */
+  /** The smallest set among the text's and the filters', or null when a scan is cheaper. */
   candidates: CandidateSet | null;
-  /** The estimated share of the catalogue that matches, at most 1. */
-  selectivity: number;
-  shrineCount: number;
+  /** The estimated number of matches; never 0. */
+  matchCount: number;
   blockCount: number;
   hasCustomShrines: boolean;
 };
 
 type Statistics = [
-  shrineCount: number | null,
+  shrineCount: number,
   blockCount: number,
   hasCustomShrines: number,
   visitedCount: number | null,
@@ -33,79 +37,91 @@ type Statistics = [
   gramsJson: string,
 ];
 
-/** A larger set is slower to read than a scan, so counting stops here. */
-const MAX_CANDIDATE_COUNT = 3000;
+/** The visited and saved shrines are counted only up to here; a larger set is never read whole. */
+const MAX_CANDIDATE_COUNT = 2500;
 
 function buildBoundedCount(isNeeded: boolean, ids: SQL): SQL {
   return isNeeded ? sql`(select count(*) from (${ids} limit ${MAX_CANDIDATE_COUNT}))` : sql`null`;
 }
 
-async function readStatistics(
-  reader: QueryBuilder,
-  query: ShrineQuery,
-  patterns: string[],
-): Promise<Statistics> {
-  return reader.get<Statistics>(sql`select
-    (select shrine_count from catalogue_meta),
-    (select count(*) from shrine_blocks),
-    exists (select 1 from custom_shrines where deleted = 0),
-    ${buildBoundedCount(query.visitedFilter === "visited", VISITED_SHRINE_IDS)},
-    ${buildBoundedCount(query.isSavedOnly, SAVED_SHRINE_IDS)},
-    (select shrine_total from prefectures where code = ${query.prefectureCode}),
-    (select json_group_array(json_object(
-        'gram', gram, 'shrineCount', shrine_count, 'isRare', shrine_numbers is not null))
-      from json_each(${JSON.stringify(patterns.flatMap(listLookupGrams))})
-      cross join search_grams on gram = value)`);
+function buildGramStatistics(field: GramField, patterns: string[]): SQL {
+  return sql`select json_group_array(json_object(
+      'gram', gram, 'shrineCount', shrine_count, 'isRare', shrine_numbers is not null))
+    from json_each(${JSON.stringify([...new Set(patterns.flatMap(listLookupGrams))])})
+    cross join search_grams on field = ${field} and gram = value`;
 }
 
-function buildGramCondition(grams: (string | null)[]): SQL {
-  return sql`${shrines.number} in (
-    select value from search_grams, json_each(shrine_numbers) where gram in ${["", ...grams]})`;
+function createTextPlan(field: GramField, patterns: string[], gramsJson: string): TextPlan {
+  const statistics: GramStatistics[] = JSON.parse(gramsJson);
+  const selections = patterns.flatMap((pattern) => selectGram(pattern, statistics) ?? []);
+  const shrineCount = selections.reduce((sum, selection) => sum + selection.shrineCount, 0);
+  const grams = [...new Set(selections.map((selection) => selection.gram))];
+  if (grams.includes(null)) return { candidates: null, shrineCount };
+
+  // SQLite never reorders a cross join, so the candidates drive the query.
+  const source = sql`(select ${grams.length > 1 ? sql`distinct` : undefined} value as candidate
+      from search_grams, json_each(shrine_numbers) where field = ${field} and gram in ${grams})
+    cross join shrines on number = candidate`;
+  return { candidates: { source, shrineCount }, shrineCount };
+}
+
+/** Returns the shrines that may hold one of `patterns` in `field`, or null if many do. */
+export async function findTextCandidates(
+  reader: QueryBuilder,
+  field: GramField,
+  patterns: string[],
+): Promise<CandidateSet | null> {
+  const [gramsJson] = await reader.get<[string]>(buildGramStatistics(field, patterns));
+  return createTextPlan(field, patterns, gramsJson).candidates;
+}
+
+function createIdSet(ids: SQL, shrineCount: number | null): CandidateSet[] {
+  if (shrineCount === null || shrineCount >= MAX_CANDIDATE_COUNT) return [];
+  return [{ source: sql`(${ids}) cross join shrines on id = shrine_id`, shrineCount }];
 }
 
 /** Reads in one statement what decides between reading a candidate set and scanning in order. */
 export async function planShrineQuery(
   reader: QueryBuilder,
   query: ShrineQuery,
+  pageSize: number,
 ): Promise<QueryPlan> {
   const patterns = createSearchPatterns(query.text);
-  const [storedCount, blockCount, hasCustom, visitedCount, savedCount, prefectureCount, gramsJson] =
-    await readStatistics(reader, query, patterns);
-  const shrineCount = storedCount ?? 0;
+  const [shrineCount, blockCount, hasCustom, visitedCount, savedCount, prefectureCount, gramsJson] =
+    await reader.get<Statistics>(sql`select
+      coalesce((select shrine_count from catalogue_meta), 0),
+      (select count(*) from shrine_blocks),
+      exists (select 1 from custom_shrines where deleted = 0),
+      ${buildBoundedCount(query.visitedFilter === "visited", VISITED_SHRINE_IDS)},
+      ${buildBoundedCount(query.isSavedOnly, SAVED_SHRINE_IDS)},
+      (select shrine_total from prefectures where code = ${query.prefectureCode}),
+      (${buildGramStatistics("name", patterns)})`);
+  const textPlan = patterns.length > 0 ? createTextPlan("name", patterns, gramsJson) : null;
 
-  const gramStatistics: GramStatistics[] = JSON.parse(gramsJson);
-  const selections = patterns.flatMap((pattern) => selectGram(pattern, gramStatistics) ?? []);
-  const textCount = selections.reduce((sum, selection) => sum + selection.shrineCount, 0);
-  const grams = selections.map((selection) => selection.gram);
-  const textCandidates =
-    patterns.length === 0 || grams.includes(null)
-      ? null
-      : { condition: buildGramCondition(grams), shrineCount: textCount };
+  // Assumes that the filters are independent.
+  const selectivity = [textPlan?.shrineCount, visitedCount, savedCount, prefectureCount]
+    .map((count) => Math.min(1, ((count ?? shrineCount) + 1) / (shrineCount + 1)))
+    .reduce((product, share) => product * share);
 
-  const filterSets = [
-    { condition: sql`${shrines.id} in (${VISITED_SHRINE_IDS})`, shrineCount: visitedCount },
-    { condition: sql`${shrines.id} in (${SAVED_SHRINE_IDS})`, shrineCount: savedCount },
-    {
-      condition: sql`${shrines.prefectureCode} = ${query.prefectureCode}`,
-      shrineCount: prefectureCount,
-    },
-  ].filter((set): set is CandidateSet => set.shrineCount !== null);
-  const [candidates = null] = [
-    ...filterSets.filter((set) => set.shrineCount < MAX_CANDIDATE_COUNT),
-    ...(textCandidates ? [textCandidates] : []),
+  // SQLite reads a prefecture through its index by itself.
+  const prefectureSets =
+    prefectureCount === null ? [] : [{ source: sql`shrines`, shrineCount: prefectureCount }];
+  const [smallestSet = null] = [
+    ...(textPlan?.candidates ? [textPlan.candidates] : []),
+    ...createIdSet(VISITED_SHRINE_IDS, visitedCount),
+    ...createIdSet(SAVED_SHRINE_IDS, savedCount),
+    ...prefectureSets,
   ].sort((left, right) => left.shrineCount - right.shrineCount);
-
-  const selectivity = [
-    patterns.length === 0 ? shrineCount : textCount,
-    ...filterSets.map((set) => set.shrineCount),
-  ].reduce((product, count) => product * Math.min(1, (count + 1) / (shrineCount + 1)), 1);
+  // Rare text may match far fewer shrines than its gram does, and a prefecture may be far from
+  // the origin. Either would make a scan much longer than estimated.
+  const isScanPredictable = !textPlan?.candidates && prefectureCount === null;
+  const isScanCheaper =
+    isScanPredictable && pageSize / selectivity < (smallestSet?.shrineCount ?? 0);
 
   return {
     patterns,
-    textCandidates,
-    candidates,
-    selectivity,
-    shrineCount,
+    candidates: isScanCheaper ? null : smallestSet,
+    matchCount: selectivity * (shrineCount + 1),
     blockCount,
     hasCustomShrines: hasCustom === 1,
   };

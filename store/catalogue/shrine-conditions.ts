@@ -1,38 +1,44 @@
-import { and, eq, not, sql, type SQL } from "drizzle-orm";
-import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import { and, sql, type SQL } from "drizzle-orm";
 
 import { createSearchPatterns } from "@/model/search/search-patterns";
 import type { ShrineQuery } from "@/model/search/shrine-query";
-import { shrines } from "@/store/catalogue/catalogue-tables";
-import { isLiveVisit, savedShrines, visits } from "@/store/user-tables";
 
-export const VISITED_SHRINE_IDS = sql`select distinct ${visits.shrineId} from ${visits} where ${isLiveVisit}`;
+// These fragments run on every keystroke. They name columns as plain text, because Drizzle takes
+// longer to render a statement of column objects than SQLite takes to run it.
 
-export const SAVED_SHRINE_IDS = sql`select ${savedShrines.id} from ${savedShrines} where ${savedShrines.deleted} = 0`;
+type ShrineTable = "shrines" | "custom_shrines";
+type IdColumn = `${ShrineTable}.id` | "visits.shrine_id";
+type TermsColumn = "name_terms" | "alias_terms" | "area_terms";
 
-export function buildVisitedCondition(shrineId: SQLiteColumn): SQL {
-  return sql`exists (select 1 from ${visits} where ${eq(visits.shrineId, shrineId)} and ${isLiveVisit})`;
+export const VISITED_SHRINE_IDS = sql`select distinct shrine_id from visits where deleted = 0`;
+
+export const SAVED_SHRINE_IDS = sql`select shrine_id from saved_shrines where deleted = 0`;
+
+export function buildVisitedCondition(idColumn: IdColumn): SQL {
+  return sql.raw(`exists (select 1 from visits where shrine_id = ${idColumn} and deleted = 0)`);
 }
 
-export function buildSavedCondition(shrineId: SQLiteColumn): SQL {
-  return sql`exists (${SAVED_SHRINE_IDS} and ${eq(savedShrines.id, shrineId)})`;
+export function buildSavedCondition(idColumn: IdColumn): SQL {
+  return sql.raw(
+    `exists (select 1 from saved_shrines where shrine_id = ${idColumn} and deleted = 0)`,
+  );
 }
 
 /** Passes a list as one JSON parameter, which has no limit on its length. */
-export function buildListCondition(column: SQLiteColumn, values: (string | number)[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function buildList(values: (string | number)[]): SQL {
+  return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
 /** Uses `instr`, in which `%` and `_` are ordinary characters. `patterns` is not empty. */
-export function buildPatternCondition(terms: SQLiteColumn, patterns: string[]): SQL {
-  const conditions = patterns.map((pattern) => sql`instr(${terms}, ${pattern})`);
+export function buildPatternCondition(column: TermsColumn, patterns: string[]): SQL {
+  const conditions = patterns.map((pattern) => sql`instr(${sql.raw(column)}, ${pattern}) > 0`);
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
 /** Matches the rows of `shrines` whose name, reading or alias holds one of `patterns`. */
 export function buildTermsCondition(patterns: string[]): SQL {
-  const isNameMatch = buildPatternCondition(shrines.nameTerms, patterns);
-  return sql`(${isNameMatch} or ${buildPatternCondition(shrines.aliasTerms, patterns)})`;
+  const isNameMatch = buildPatternCondition("name_terms", patterns);
+  return sql`(${isNameMatch} or ${buildPatternCondition("alias_terms", patterns)})`;
 }
 
 /** As `buildTermsCondition`, for text as typed. Blank `text` matches every row. */
@@ -43,13 +49,15 @@ export function buildNameCondition(text: string): SQL {
 
 /** Matches the rows of `table` that pass every filter of `query` other than its text. */
 export function buildFilterCondition(
-  table: { id: SQLiteColumn; prefectureCode: SQLiteColumn },
+  table: ShrineTable,
   { prefectureCode, visitedFilter, isSavedOnly }: ShrineQuery,
-): SQL | undefined {
-  return and(
-    prefectureCode === null ? undefined : eq(table.prefectureCode, prefectureCode),
-    visitedFilter === "visited" ? buildVisitedCondition(table.id) : undefined,
-    visitedFilter === "unvisited" ? not(buildVisitedCondition(table.id)) : undefined,
-    isSavedOnly ? buildSavedCondition(table.id) : undefined,
+): SQL {
+  const isVisited = buildVisitedCondition(`${table}.id`);
+  const condition = and(
+    prefectureCode === null ? undefined : sql`prefecture_code = ${prefectureCode}`,
+    visitedFilter === "visited" ? isVisited : undefined,
+    visitedFilter === "unvisited" ? sql`not ${isVisited}` : undefined,
+    isSavedOnly ? buildSavedCondition(`${table}.id`) : undefined,
   );
+  return condition ?? sql`true`;
 }

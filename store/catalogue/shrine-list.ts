@@ -1,10 +1,11 @@
-import { and } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { calculateSquaredChord, convertToUnitVector } from "@/model/catalogue-blocks";
 import { matchesPatterns } from "@/model/search/search-terms";
 import {
   compareCursors,
   getSortOrigin,
+  hasFilter,
   type ShrineCursor,
   type ShrinePage,
   type ShrineQuery,
@@ -12,12 +13,10 @@ import {
 import { createSortKey } from "@/model/search/sort-keys";
 import type { ShrineSummary } from "@/model/shrine";
 import { buildMatchCondition, selectCataloguePage } from "@/store/catalogue/catalogue-page";
-import { shrines } from "@/store/catalogue/catalogue-tables";
 import { planShrineQuery, type QueryPlan } from "@/store/catalogue/query-plan";
 import { buildFilterCondition } from "@/store/catalogue/shrine-conditions";
 import { listCustomSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
-import { customShrines } from "@/store/user-tables";
 
 export { findSearchHighlights } from "@/store/catalogue/search-highlights";
 
@@ -29,19 +28,22 @@ async function listCustomMatches(
   { hasCustomShrines, patterns }: QueryPlan,
 ): Promise<ShrineSummary[]> {
   if (!hasCustomShrines) return [];
-  const summaries = await listCustomSummaries(reader, buildFilterCondition(customShrines, query));
+  const summaries = await listCustomSummaries(
+    reader,
+    buildFilterCondition("custom_shrines", query),
+  );
   return summaries.filter(({ name }) => patterns.length === 0 || matchesPatterns(name, patterns));
 }
 
-function calculateSortValue(shrine: ShrineSummary, query: ShrineQuery): SortedShrine["sortValue"] {
+function calculateSortValue(shrine: ShrineSummary, query: ShrineQuery): SortedShrine["value"] {
   const origin = getSortOrigin(query);
   return origin
     ? calculateSquaredChord(convertToUnitVector(origin), convertToUnitVector(shrine))
     : createSortKey({ ...shrine, nameReading: "" }, query.language);
 }
 
-function createCursor({ shrine, sortValue }: SortedShrine): ShrineCursor {
-  return { sortValue, id: shrine.id };
+function createCursor({ shrine, value }: SortedShrine): ShrineCursor {
+  return { sortValue: value, id: shrine.id };
 }
 
 /** Returns a page of the catalogue's and the user's shrines whose name or reading matches. */
@@ -51,11 +53,11 @@ export async function listShrines(
   cursor: ShrineCursor | null,
   pageSize = PAGE_SIZE,
 ): Promise<ShrinePage> {
-  const plan = await planShrineQuery(reader, query);
+  const plan = await planShrineQuery(reader, query, pageSize);
   // One extra row tells whether another page follows.
   const rows = await selectCataloguePage(reader, { query, plan, cursor, limit: pageSize + 1 });
   const customRows = (await listCustomMatches(reader, query, plan))
-    .map((shrine) => ({ shrine, sortValue: calculateSortValue(shrine, query) }))
+    .map((shrine) => ({ shrine, value: calculateSortValue(shrine, query) }))
     .filter((row) => !cursor || compareCursors(createCursor(row), cursor) > 0);
 
   const sortedRows = [...rows, ...customRows].sort((left, right) =>
@@ -70,10 +72,13 @@ export async function listShrines(
 
 /** Counts the shrines on all pages of `listShrines`. */
 export async function countShrines(reader: QueryBuilder, query: ShrineQuery): Promise<number> {
-  const plan = await planShrineQuery(reader, query);
-  const catalogueCount = await reader.$count(
-    shrines,
-    and(plan.candidates?.condition, buildMatchCondition(query, plan)),
+  const plan = await planShrineQuery(reader, query, Infinity);
+  const isUnfiltered = plan.patterns.length === 0 && !hasFilter(query);
+  const [catalogueCount] = await reader.get<[number]>(
+    isUnfiltered
+      ? sql`select total(shrine_count) from catalogue_meta`
+      : sql`select count(*) from ${plan.candidates?.source ?? sql`shrines`}
+          where ${buildMatchCondition(query, plan)}`,
   );
   return catalogueCount + (await listCustomMatches(reader, query, plan)).length;
 }

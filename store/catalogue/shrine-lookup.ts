@@ -1,20 +1,15 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
 import type { ShrineDetailFields } from "@/model/catalogue";
 import { calculateDistance, type Coordinates } from "@/model/geo";
 import { UNFILTERED_QUERY, type ShrineQuery } from "@/model/search/shrine-query";
 import type { GlossaryEntry, ShrineDetail, ShrineSummary } from "@/model/shrine";
 import { selectCataloguePage } from "@/store/catalogue/catalogue-page";
-import {
-  glossaryEntries,
-  shrineDetails,
-  shrineRedirects,
-  shrines,
-} from "@/store/catalogue/catalogue-tables";
+import { glossaryEntries, shrineDetails, shrines } from "@/store/catalogue/catalogue-tables";
 import { planShrineQuery } from "@/store/catalogue/query-plan";
-import { buildListCondition, buildSavedCondition } from "@/store/catalogue/shrine-conditions";
+import { buildList, buildSavedCondition } from "@/store/catalogue/shrine-conditions";
 import { listShrines } from "@/store/catalogue/shrine-list";
-import { listCustomSummaries, SUMMARY_FIELDS } from "@/store/catalogue/shrine-summary";
+import { listCustomSummaries, selectSummaries } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 import { customShrines, isLiveVisit, visits } from "@/store/user-tables";
 
@@ -29,17 +24,6 @@ const EMPTY_DETAILS: ShrineDetailFields = {
   updatedAt: "",
 };
 
-function listCatalogueSummaries(
-  reader: QueryBuilder,
-  ids: string[],
-): Promise<{ requestedId: string; shrine: ShrineSummary }[]> {
-  return reader
-    .select({ requestedId: sql<string>`requested.value`, shrine: SUMMARY_FIELDS })
-    .from(sql`json_each(${JSON.stringify(ids)}) as requested`)
-    .leftJoin(shrineRedirects, sql`${shrineRedirects.fromId} = requested.value`)
-    .innerJoin(shrines, sql`${shrines.id} = coalesce(${shrineRedirects.toId}, requested.value)`);
-}
-
 async function listUnlistedSummaries(
   reader: QueryBuilder,
   ids: string[],
@@ -50,10 +34,10 @@ async function listUnlistedSummaries(
       // With max(), SQLite takes the other columns from the latest visit.
       updatedAt: sql`max(${visits.updatedAt})`,
       snapshot: visits.shrineSnapshot,
-      isSaved: buildSavedCondition(visits.shrineId).mapWith(Boolean),
+      isSaved: buildSavedCondition("visits.shrine_id").mapWith(Boolean),
     })
     .from(visits)
-    .where(and(isLiveVisit, buildListCondition(visits.shrineId, ids)))
+    .where(and(isLiveVisit, inArray(visits.shrineId, buildList(ids))))
     .groupBy(visits.shrineId);
   return rows.map(({ id, snapshot, isSaved }) => ({
     ...snapshot,
@@ -76,15 +60,21 @@ export async function getShrineSummaries(
   ids: string[],
 ): Promise<Map<string, ShrineSummary>> {
   const uniqueIds = [...new Set(ids)];
-  const rows = await listCatalogueSummaries(reader, uniqueIds);
-  const summaries = new Map(rows.map(({ requestedId, shrine }) => [requestedId, shrine]));
+  const rows = await selectSummaries<string>(
+    reader,
+    sql`requested.value`,
+    sql`from json_each(${JSON.stringify(uniqueIds)}) as requested
+      left join shrine_redirects on from_id = requested.value
+      cross join shrines on shrines.id = coalesce(to_id, requested.value)`,
+  );
+  const summaries = new Map(rows.map(({ value, shrine }) => [value, shrine]));
   const missingIds = uniqueIds.filter((id) => !summaries.has(id));
   if (missingIds.length === 0) return summaries;
 
   const unlisted = await listUnlistedSummaries(reader, missingIds);
   const custom = await listCustomSummaries(
     reader,
-    buildListCondition(customShrines.id, missingIds),
+    inArray(customShrines.id, buildList(missingIds)),
   );
   for (const shrine of [...unlisted, ...custom]) summaries.set(shrine.id, shrine);
   return summaries;
@@ -98,7 +88,7 @@ async function readGlossaryFields(
   const rows = await reader
     .select({ kind, key, entry: { nameEn, nameJa, descriptionEn, descriptionJa } })
     .from(glossaryEntries)
-    .where(buildListCondition(key, [...deities, rank ?? "", traditionId ?? ""]));
+    .where(inArray(key, buildList([...deities, rank ?? "", traditionId ?? ""])));
   const findEntry = (entryKind: string, entryKey?: string): GlossaryEntry | undefined =>
     rows.find((row) => row.kind === entryKind && row.key === entryKey)?.entry;
 
@@ -167,7 +157,7 @@ export async function findNearestPrefectureCode(
   position: Coordinates,
 ): Promise<number | null> {
   const query = createNearestQuery(position);
-  const plan = await planShrineQuery(reader, query);
+  const plan = await planShrineQuery(reader, query, 1);
   const [nearest] = await selectCataloguePage(reader, { query, plan, cursor: null, limit: 1 });
   if (!nearest) return null;
   const isNear = calculateDistance(position, nearest.shrine) <= MAX_PREFECTURE_DISTANCE_METRES;

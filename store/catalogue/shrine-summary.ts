@@ -1,28 +1,69 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { ShrineCursor } from "@/model/search/shrine-query";
-import type { ShrineOrigin, ShrineSummary } from "@/model/shrine";
-import { shrines } from "@/store/catalogue/catalogue-tables";
+import type { ShrineSummary } from "@/model/shrine";
 import { buildSavedCondition, buildVisitedCondition } from "@/store/catalogue/shrine-conditions";
 import type { QueryBuilder } from "@/store/database";
 import { customShrines } from "@/store/user-tables";
 
-export type SortedShrine = { shrine: ShrineSummary; sortValue: ShrineCursor["sortValue"] };
+export type SortedShrine = { shrine: ShrineSummary; value: ShrineCursor["sortValue"] };
 
-/** Selects a `ShrineSummary` from `shrines`. */
-export const SUMMARY_FIELDS = {
-  id: shrines.id,
-  origin: sql<ShrineOrigin>`'catalogue'`,
-  name: shrines.name,
-  nameEn: shrines.nameEn,
-  prefectureCode: shrines.prefectureCode,
-  municipality: shrines.municipality,
-  municipalityEn: shrines.municipalityEn,
-  lat: shrines.lat,
-  lng: shrines.lng,
-  isVisited: buildVisitedCondition(shrines.id).mapWith(Boolean),
-  isSaved: buildSavedCondition(shrines.id).mapWith(Boolean),
-};
+type SummaryRow = [
+  id: string,
+  name: string,
+  nameEn: string,
+  prefectureCode: number,
+  municipality: string,
+  municipalityEn: string,
+  lat: number,
+  lng: number,
+  isVisited: number,
+  isSaved: number,
+];
+
+const SUMMARY_COLUMNS = sql`shrines.id, name, name_en, prefecture_code, municipality,
+  municipality_en, lat, lng,
+  ${buildVisitedCondition("shrines.id")}, ${buildSavedCondition("shrines.id")}`;
+
+function createSummary(row: SummaryRow): ShrineSummary {
+  const [
+    id,
+    name,
+    nameEn,
+    prefectureCode,
+    municipality,
+    municipalityEn,
+    lat,
+    lng,
+    isVisited,
+    isSaved,
+  ] = row;
+  return {
+    id,
+    origin: "catalogue",
+    name,
+    nameEn,
+    prefectureCode,
+    municipality,
+    municipalityEn,
+    lat,
+    lng,
+    isVisited: isVisited === 1,
+    isSaved: isSaved === 1,
+  };
+}
+
+/** Selects catalogue shrines, each with the `value` of `column`. `clauses` starts with FROM. */
+export async function selectSummaries<Value>(
+  reader: QueryBuilder,
+  column: SQL,
+  clauses: SQL,
+): Promise<{ shrine: ShrineSummary; value: Value }[]> {
+  const rows = await reader.values<[Value, ...SummaryRow]>(
+    sql`select ${column}, ${SUMMARY_COLUMNS} ${clauses}`,
+  );
+  return rows.map(([value, ...row]) => ({ shrine: createSummary(row), value }));
+}
 
 /** Returns the user's own shrines. They are few, so callers search and sort them in memory. */
 export async function listCustomSummaries(
@@ -36,8 +77,8 @@ export async function listCustomSummaries(
       prefectureCode: customShrines.prefectureCode,
       lat: customShrines.lat,
       lng: customShrines.lng,
-      isVisited: buildVisitedCondition(customShrines.id).mapWith(Boolean),
-      isSaved: buildSavedCondition(customShrines.id).mapWith(Boolean),
+      isVisited: buildVisitedCondition("custom_shrines.id").mapWith(Boolean),
+      isSaved: buildSavedCondition("custom_shrines.id").mapWith(Boolean),
     })
     .from(customShrines)
     .where(and(eq(customShrines.deleted, false), condition));

@@ -1,43 +1,28 @@
 import { sql } from "drizzle-orm";
+import { memoize } from "es-toolkit";
 
 import type { Catalogue, CatalogueShrine } from "@/model/catalogue";
 import { forEachBatch } from "@/model/catalogue-batches";
 import { convertToUnitVector, partitionIntoBlocks } from "@/model/catalogue-blocks";
 import { calculateCellSize, MAX_PRECOMPUTED_ZOOM } from "@/model/map-grid";
 import { projectToMap } from "@/model/map-projection";
-import { buildGramIndex } from "@/model/search/gram-index";
 import { createAreaTerms } from "@/model/search/loose-search";
-import { createSearchTerms, joinSearchTerms, TERM_START } from "@/model/search/search-terms";
+import { createSearchTerms, joinSearchTerms } from "@/model/search/search-terms";
 import { createSortKey } from "@/model/search/sort-keys";
-import {
-  mapCells,
-  searchGrams,
-  shrineBlocks,
-  shrineDetails,
-  shrines,
-} from "@/store/catalogue/catalogue-tables";
+import { mapCells, shrineBlocks, shrineDetails, shrines } from "@/store/catalogue/catalogue-tables";
+import { addShrineTerms, createTermIndex, stageGrams } from "@/store/catalogue/stage-grams";
 import { getStagingName, insertStagingRows } from "@/store/catalogue/staging-tables";
 import type { Database } from "@/store/database";
 
 type ShrineRow = typeof shrines.$inferSelect;
 type ShrineRows = { shrine: ShrineRow; details: typeof shrineDetails.$inferSelect };
 
-const BLOCK_BATCH_SIZE = 4;
+const BLOCK_BATCH_SIZE = 2;
 /** About 6 mm, so that rounding never leaves a shrine outside its block's box. */
 const BOX_TOLERANCE = 1e-9;
 /** The shares of the whole installation that have passed after the rows and after the grams. */
 const ROWS_FRACTION = 0.6;
 const GRAMS_FRACTION = 0.95;
-
-/** Hundreds of shrines share a name, so the terms of each text are computed once. */
-function createTermCache(): typeof createSearchTerms {
-  const termsByText = new Map<string, string[]>();
-  return (text) => {
-    const terms = termsByText.get(text) ?? createSearchTerms(text);
-    termsByText.set(text, terms);
-    return terms;
-  };
-}
 
 function createShrineRows(
   source: CatalogueShrine,
@@ -96,14 +81,6 @@ function createBlockRow(rows: ShrineRow[]): typeof shrineBlocks.$inferSelect {
   };
 }
 
-function collectTerms(row: ShrineRow, shrineNumbersByTerm: Map<string, number[]>): void {
-  for (const term of (row.nameTerms + row.aliasTerms).split(TERM_START).slice(1)) {
-    const shrineNumbers = shrineNumbersByTerm.get(TERM_START + term);
-    if (shrineNumbers) shrineNumbers.push(row.number);
-    else shrineNumbersByTerm.set(TERM_START + term, [row.number]);
-  }
-}
-
 /** Sums the finest level from the shrines, and each coarser level from the one below it. */
 async function stageMapCells(database: Database): Promise<void> {
   const cells = getStagingName(mapCells);
@@ -131,8 +108,9 @@ export async function stageShrines(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const shrineCount = catalogue.shrines.length;
-  const createTerms = createTermCache();
-  const shrineNumbersByTerm = new Map<string, number[]>();
+  // Hundreds of shrines share a name, so the terms of each text are computed once.
+  const createTerms = memoize(createSearchTerms);
+  const termIndex = createTermIndex();
   let stagedCount = 0;
 
   const blocks = await partitionIntoBlocks(catalogue.shrines);
@@ -142,7 +120,7 @@ export async function stageShrines(
     );
     const shrinesByBlock = rowsByBlock.map((rows) => rows.map((row) => row.shrine));
     const detailRows = rowsByBlock.flat().map((row) => row.details);
-    shrinesByBlock.flat().forEach((row) => collectTerms(row, shrineNumbersByTerm));
+    shrinesByBlock.flat().forEach((row) => addShrineTerms(termIndex, row));
     await database.write("internal", async (transaction) => {
       await insertStagingRows(transaction, shrines, shrinesByBlock.flat());
       await insertStagingRows(transaction, shrineDetails, detailRows);
@@ -151,11 +129,8 @@ export async function stageShrines(
     onProgress((ROWS_FRACTION * stagedCount) / shrineCount);
   });
 
-  await buildGramIndex(shrineNumbersByTerm, shrineCount, async (grams, fraction) => {
-    await database.write("internal", (transaction) =>
-      insertStagingRows(transaction, searchGrams, grams),
-    );
-    onProgress(ROWS_FRACTION + (GRAMS_FRACTION - ROWS_FRACTION) * fraction);
-  });
+  await stageGrams(database, termIndex, shrineCount, (fraction) =>
+    onProgress(ROWS_FRACTION + (GRAMS_FRACTION - ROWS_FRACTION) * fraction),
+  );
   await stageMapCells(database);
 }

@@ -72,8 +72,8 @@ CREATE TABLE shrines (
   name_en TEXT NOT NULL,
   municipality TEXT NOT NULL,
   municipality_en TEXT NOT NULL,
-  UNIQUE (sort_key_ja, id),
-  UNIQUE (sort_key_en, id),
+  UNIQUE (sort_key_ja, id, name_terms),
+  UNIQUE (sort_key_en, id, name_terms),
   UNIQUE (prefecture_code, number),
   UNIQUE (prominence, number)
 );
@@ -86,9 +86,11 @@ CREATE TABLE shrine_details (
 );
 
 CREATE TABLE search_grams (
-  gram TEXT PRIMARY KEY,
+  field TEXT NOT NULL,
+  gram TEXT NOT NULL,
   shrine_count INTEGER NOT NULL,
-  shrine_numbers TEXT
+  shrine_numbers TEXT,
+  PRIMARY KEY (field, gram)
 );
 
 CREATE TABLE shrine_blocks (
