@@ -1,0 +1,1 @@
+export { DataSourcesScreen as default } from "@/components/settings/data-sources-screen";

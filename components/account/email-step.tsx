@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StepIntroduction } from "@/components/account/step-introduction";
+import { Button } from "@/components/ui/button";
+import { TextField } from "@/components/ui/text-field";
+import type { SignIn } from "@/hooks/account/use-sign-in";
+
+export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
+  const { t } = useTranslation();
+  const [initialEmail] = useState(signIn.email);
+  return (
+    <>
+      <StepIntroduction title={t("signIn.email.title")} message={t("signIn.email.message")} />
+      <TextField
+        autoFocus
+        label={t("signIn.email.label")}
+        defaultValue={initialEmail}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        error={signIn.errorMessage}
+        onChangeText={signIn.setEmail}
+        onSubmitEditing={signIn.sendCode}
+      />
+      <Button
+        label={t("signIn.email.submit")}
+        isBusy={signIn.isSending}
+        onPress={signIn.sendCode}
+      />
+    </>
+  );
+}
