@@ -1,4 +1,3 @@
-import cors from "cors";
 import express, { type Express, type Request, type Response } from "express";
 import helmet from "helmet";
 import { pinoHttp } from "pino-http";
@@ -11,9 +10,8 @@ import { routes } from "./routes.js";
 const MAX_JSON_BYTES = 64_000;
 
 export function createApp(context: AppContext): Express {
-  const { ALLOWED_ORIGINS, TRUSTED_PROXY_COUNT } = context.config;
   const app = express();
-  app.set("trust proxy", TRUSTED_PROXY_COUNT);
+  app.set("trust proxy", context.config.TRUSTED_PROXY_COUNT);
   app.set("etag", false);
 
   // Headers, bodies and client addresses stay out of the log.
@@ -31,16 +29,6 @@ export function createApp(context: AppContext): Express {
     }),
     helmet(),
   );
-  if (ALLOWED_ORIGINS.length > 0) {
-    const origin = ALLOWED_ORIGINS.includes("*") ? "*" : ALLOWED_ORIGINS;
-    app.use(
-      cors({
-        origin,
-        exposedHeaders: ["ETag", "Retry-After", "X-Uncompressed-Length"],
-        maxAge: 600,
-      }),
-    );
-  }
 
   const parseJson = express.json({ limit: MAX_JSON_BYTES });
   for (const route of routes) {

@@ -12,10 +12,6 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  ALLOWED_ORIGINS: z
-    .string()
-    .transform((origins) => origins.split(",").map((origin) => origin.trim()))
-    .default([]),
   CODES_PER_ADDRESS_PER_HOUR: limitSchema.default(5),
   CODES_PER_CLIENT_PER_HOUR: limitSchema.default(30),
   VERIFICATIONS_PER_CLIENT_PER_HOUR: limitSchema.default(100),

@@ -14,7 +14,3 @@ export function isDatabaseUnavailable(error: Error): boolean {
   const { code = "", message } = getDriverError(error);
   return UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 }
-
-export function isConstraintViolation(error: unknown): boolean {
-  return error instanceof DrizzleQueryError && /^23/.test(getDriverError(error).code ?? "");
-}

@@ -3,7 +3,7 @@ import type { Request, Response } from "express";
 import { z } from "zod";
 import { authenticateRequest, type Account } from "../accounts/sessions.js";
 import type { AppContext } from "../context.js";
-import { isConstraintViolation } from "../database/driver-error.js";
+import { isDatabaseUnavailable } from "../database/driver-error.js";
 import { parseInput, type ProblemCode } from "./problem.js";
 
 type RouteDeclaration<Params, Query, Body, Reply> = {
@@ -88,8 +88,9 @@ export function defineAccountRoute<Params, Query, Body, Reply>(
           account,
         });
       } catch (error) {
-        // A write that races with the account's deletion violates a constraint. That is a 401.
-        if (isConstraintViolation(error)) await authenticateRequest(context.database, request);
+        // If the account was deleted meanwhile, that caused the failure and the reply is 401.
+        if (!isDatabaseUnavailable(error as Error))
+          await authenticateRequest(context.database, request);
         throw error;
       }
     },

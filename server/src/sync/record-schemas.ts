@@ -62,7 +62,6 @@ export const customShrineInputSchema = z
   .object({
     name: createTextSchema(1, 100),
     ...shrinePositionShape,
-    createdAt: instantSchema,
     updatedAt: instantSchema,
   })
   .meta({ id: "CustomShrineInput" });

@@ -36,7 +36,6 @@ export function createCustomShrineInput(overrides = {}) {
     prefectureCode: 26,
     lat: 35.1,
     lng: 135.8,
-    createdAt: getInstant(9),
     updatedAt: getInstant(9),
     ...overrides,
   };

@@ -1,10 +1,11 @@
 import { once } from "node:events";
+import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 /** A real SMTP server on loopback. Set `isRefusing` to make it reject every recipient. */
 export async function startSmtpInbox() {
-  const mails = [];
+  const mails: { recipients: string[]; subject?: string; text?: string; sender?: string }[] = [];
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
@@ -16,7 +17,7 @@ export async function startSmtpInbox() {
     async onData(stream, { envelope }, callback) {
       const { subject, text, from } = await simpleParser(stream);
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      mails.push({ recipients, subject, text, sender: from.value[0].address });
+      mails.push({ recipients, subject, text, sender: from?.value[0]?.address });
       callback();
     },
   });
@@ -26,11 +27,11 @@ export async function startSmtpInbox() {
   await once(listener, "listening");
 
   const inbox = {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     isRefusing: false,
     listMails: (email: string) => mails.filter((mail) => mail.recipients.includes(email)),
-    getCode: (email: string) => /\d{6}/.exec(inbox.listMails(email).at(-1).text)[0],
-    stop: () => new Promise((resolve) => server.close(resolve)),
+    getCode: (email: string) => inbox.listMails(email).at(-1)?.text?.match(/\d{6}/)?.[0],
+    stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };
   return inbox;
 }
