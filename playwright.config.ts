@@ -15,6 +15,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
+    // Each worker loads this file again, after the global setup has set the variable.
+    baseURL: process.env.PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     timezoneId: "Asia/Tokyo",
     contextOptions: { reducedMotion: "reduce" },

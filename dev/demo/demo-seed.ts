@@ -63,7 +63,7 @@ const DEMO_VISITS: DemoVisit[] = [
   ],
   [
     "2026-08-15",
-    "厳島神社",
+    "嚴島神社",
     5,
     ["sunset", "goshuin"],
     "Walked out to the great torii at low tide.",

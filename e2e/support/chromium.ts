@@ -5,9 +5,9 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. No browser is downloaded. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
-  const executablePath = PATH.split(path.delimiter)
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = (process.env.PATH ?? "")
+    .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync);
   if (!executablePath) throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH.");

@@ -33,8 +33,8 @@ async function runApp(
 
 export const test = baseTest.extend<Fixtures>({
   language: ["en", { option: true }],
-  baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
   locale: ({ language }, provide) => provide(language === "ja" ? "ja-JP" : "en-GB"),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   email: ({}, provide) => provide(`visitor-${randomUUID().slice(0, 6)}@example.com`),
   app: ({ page, language }, provide) => runApp(page, language, provide),
   async secondApp({ browser, language }, provide) {

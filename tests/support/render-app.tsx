@@ -1,8 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { writeFileSync } from "node:fs";
-import path from "node:path";
-import { pathToFileURL } from "node:url";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
@@ -10,7 +5,7 @@ import type { ReactNode } from "react";
 import { AppState, Dimensions } from "react-native";
 import { create } from "zustand";
 
-import { findSeedShrine, writeSeed, type Seed } from "@/dev/demo/seed";
+import { findSeedShrine, type Seed } from "@/dev/demo/seed";
 import { includesSystemSetting, type DeviceSwitches } from "@/dev/stand-ins/simulated-device";
 import { LANGUAGE_STORAGE_KEY } from "@/hooks/use-language-preference";
 import type { Catalogue } from "@/model/catalogue";
@@ -21,7 +16,7 @@ import { installBundledCatalogue, installCatalogue } from "@/store/catalogue/ins
 import type { Store } from "@/store/store";
 
 import { createFakePhone, type FakePhone, type FakePhoneOptions } from "./fake-phone";
-import { createTemporaryDirectory } from "./temporary-files";
+import { seedStore } from "./seed-store";
 import { createTestStore } from "./test-store";
 
 /** A function gets the id of a catalogue shrine from its name. */
@@ -38,12 +33,6 @@ export type RenderAppOptions = FakePhoneOptions & {
   /** Replaces single services, for example with ones that fail. */
   services?: Partial<PlatformServices>;
 };
-
-function writeSvgFile(svg: string): string {
-  const filePath = path.join(createTemporaryDirectory(), `${randomUUID()}.svg`);
-  writeFileSync(filePath, svg);
-  return pathToFileURL(filePath).href;
-}
 
 function setTextScale(fontScale: number) {
   const window = { width: 390, height: 844, scale: 3, fontScale };
@@ -92,7 +81,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   if (catalogue) await installCatalogue(store.database, catalogue, { downloadedAt: Date.now() });
   else await installBundledCatalogue(store.database);
-  await writeSeed(store, seed, writeSvgFile);
+  await seedStore(store, seed);
   await AsyncStorage.clear();
   await AsyncStorage.setItem(LANGUAGE_STORAGE_KEY, language);
   await prepare?.(store, phone);
