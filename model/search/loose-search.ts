@@ -6,19 +6,21 @@ import {
   splitWords,
   unifyParticles,
 } from "@/model/search/normalize-search-text";
-import { createSearchPatterns } from "@/model/search/search-patterns";
+import {
+  createSearchPatterns,
+  MAX_SEARCH_LENGTH,
+  removeShrineType,
+} from "@/model/search/search-patterns";
 import { createSearchTerms, joinSearchTerms, TERM_START } from "@/model/search/search-terms";
 
 /** A part of the text, which a shrine has to match by name or by area. */
 export type SearchToken = { namePatterns: string[]; areaPatterns: string[] };
 
 const MAX_WORD_COUNT = 6;
-const MAX_SPLIT_LENGTH = 24;
+const MAX_SPLIT_LENGTH = 20;
 
 const FILLER_WORD =
   /^(shr(i(n(es?)?)?)?|grand|shinto|the|in|at|of|near|city|town|ward|prefecture|shi|ku|ken|fu)$/;
-/** People often type the wrong one of these, as in "Meiji Jinja" for Meiji Jingu. */
-const SHRINE_TYPE_SUFFIX = /(神社|神宮|大社|じんじゃ|じんぐう|たいしゃ|jinja|jingu|taisha)$/;
 const FULL_SIZE_KANA = "あいうえおつやゆよ";
 const SMALL_KANA = "ぁぃぅぇぉっゃゅょ";
 
@@ -45,19 +47,15 @@ function createToken(word: string): SearchToken {
   return { namePatterns, areaPatterns: isHiragana(word) ? [...areaPatterns, word] : areaPatterns };
 }
 
-function getMinWordLength(word: string): number {
-  if (/^[a-z]/.test(word)) return 4;
-  return isHiragana(word) ? 3 : 2;
-}
-
+/** A shorter word occurs in too many names and addresses to mean anything. */
 function isLongEnough(word: string): boolean {
-  return word.length >= getMinWordLength(word);
+  return word.length >= (/\p{Script=Han}/u.test(word) ? 2 : 3);
 }
 
-/** Returns each way to read unspaced text as two words, such as 鎌倉八幡 or 鎌倉の八幡. */
+/** Returns each way to read Japanese text as two words, such as 鎌倉八幡 or 鎌倉の八幡. */
 function splitInTwo(text: string): string[][] {
   const characters = [...text];
-  if (characters.length > MAX_SPLIT_LENGTH) return [];
+  if (characters.length > MAX_SPLIT_LENGTH || /^[ -~]+$/.test(text)) return [];
   return characters
     .map((_, index) => [
       characters
@@ -84,16 +82,16 @@ function completeLastKana(text: string): string[] {
  * an area, reordered words, the wrong shrine type, or an unfinished kana.
  */
 export function createLooseInterpretations(text: string): SearchToken[][] {
+  if (text.trim().length > MAX_SEARCH_LENGTH) return [];
   const typedWords = splitWords(text)
     .filter((word) => !FILLER_WORD.test(word))
     .map(normalizeSearchText);
-  const words = typedWords
-    .map((word) => word.replace(SHRINE_TYPE_SUFFIX, ""))
-    .filter((word) => word !== "");
+  const words = typedWords.map(removeShrineType).filter((word) => word !== "");
   const [firstWord] = words;
   if (firstWord === undefined || words.length > MAX_WORD_COUNT) return [];
+  // Only the last of several words may be half typed.
+  if (![firstWord, ...words.slice(1, -1)].every(isLongEnough)) return [];
   if (words.length > 1) return [words.map(createToken)];
-  if (firstWord.length < Math.min(getMinWordLength(firstWord), 3)) return [];
 
   const spellings = [firstWord, ...completeLastKana(firstWord)].map((word) => [word]);
   return [...spellings, ...splitInTwo(firstWord)].map((parts) => parts.map(createToken));

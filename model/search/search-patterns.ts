@@ -1,7 +1,9 @@
 import {
   foldRomaji,
+  isHiragana,
   normalizeSearchText,
   removeParticles,
+  romanizeKana,
   splitWords,
   unifyParticles,
 } from "@/model/search/normalize-search-text";
@@ -16,6 +18,24 @@ const SYLLABLE_COMPLETIONS: [RegExp, string[]][] = [
   [/(?<=[^sc])h$/, ["fu"]],
   [/(?<=.)m$/, ["nb", "np", "nm"]],
 ];
+
+/** People often type the wrong one of these, as in "Meiji Jinja" for Meiji Jingu. */
+const SHRINE_TYPES = [
+  ["神社", "神宮", "大社"],
+  ["じんじゃ", "じんぐう", "たいしゃ"],
+  ["jinja", "jingu", "taisha"],
+];
+const SHRINE_TYPE_SUFFIX = new RegExp(`(${SHRINE_TYPES.flat().join("|")})$`);
+const MIN_ROMANIZED_KANA_LENGTH = 4;
+/** No term holds a space. */
+const UNMATCHABLE_PATTERN = " ";
+
+/** Longer than any name; longer text matches nothing. */
+export const MAX_SEARCH_LENGTH = 200;
+
+export function removeShrineType(normalizedText: string): string {
+  return normalizedText.replace(SHRINE_TYPE_SUFFIX, "");
+}
 
 /** Removes a trailing "shrine" or "grand shrine", complete or half typed, that follows a name. */
 function removeShrineSuffix(words: string[]): string[] {
@@ -35,9 +55,9 @@ function removeShrineSuffix(words: string[]): string[] {
  */
 export function createSearchPatterns(text: string): string[] {
   if (text.trim() === "") return [];
+  if (text.trim().length > MAX_SEARCH_LENGTH) return [UNMATCHABLE_PATTERN];
   const normalizedText = normalizeSearchText(removeShrineSuffix(splitWords(text)).join(" "));
-  // Separators alone match nothing: no term holds a space.
-  if (normalizedText === "") return [" "];
+  if (normalizedText === "") return [UNMATCHABLE_PATTERN];
 
   // A Japanese keyboard shows the consonants of an unfinished syllable in Latin letters.
   const committedText = normalizedText.replace(
@@ -54,4 +74,20 @@ export function createSearchPatterns(text: string): string[] {
   const shortenedText = removeParticles(pattern);
   if (shortenedText !== pattern) patterns.push(TERM_START + shortenedText);
   return [...new Set(patterns)];
+}
+
+/** Returns `patterns` and, for kana, the romaji that finds an alias recorded only in Latin script. */
+export function createAliasPatterns(patterns: string[]): string[] {
+  const kanaPatterns = patterns.filter(
+    (pattern) => isHiragana(pattern) && pattern.length >= MIN_ROMANIZED_KANA_LENGTH,
+  );
+  return [...patterns, ...kanaPatterns.map((pattern) => TERM_START + romanizeKana(pattern))];
+}
+
+/** Returns patterns for the same name with another shrine type: 伏見稲荷大社 for 伏見稲荷神社. */
+export function createShrineTypePatterns([pattern = ""]: string[]): string[] {
+  const stem = removeShrineType(pattern);
+  const typedType = pattern.slice(stem.length);
+  const types = SHRINE_TYPES.find((group) => stem !== "" && group.includes(typedType)) ?? [];
+  return types.filter((type) => type !== typedType).map((type) => TERM_START + stem + type);
 }

@@ -16,8 +16,8 @@ function createRow(shrine: ShrineSummary): SearchRow {
 
 /**
  * Returns the non-empty sections in screen order, with each shrine once. Suggestions that do not
- * lead follow a one-page list. Below a longer list nobody would reach them, so the first few
- * precede it.
+ * lead follow a one-page list. Below a longer list nobody would reach them, so the strongest
+ * few precede it.
  */
 export function arrangeSearchSections(
   { bestKnown, suggestions }: SearchHighlights,
@@ -28,7 +28,7 @@ export function arrangeSearchSections(
     .flatMap((page) => page.shrines)
     .filter((shrine) => !bestKnownIds.has(shrine.id));
   const hasNameMatch = bestKnown.length + results.length > 0;
-  const leading = suggestions.filter(({ isLeading }) => isLeading || !hasNameMatch);
+  const leading = suggestions.filter(({ strength }) => strength === "leading" || !hasNameMatch);
   const others = suggestions.filter((suggestion) => !leading.includes(suggestion));
   const isLongList = Boolean(pages[0]?.nextCursor);
   // With no best-known section above them, they would displace every name match from the top.
@@ -40,7 +40,11 @@ export function arrangeSearchSections(
     {
       key: "interposedSuggestions",
       kind: "suggestions",
-      rows: isInterposed ? others.slice(0, MAX_INTERPOSED_SUGGESTION_COUNT) : [],
+      rows: isInterposed
+        ? others
+            .filter(({ strength }) => strength === "strong")
+            .slice(0, MAX_INTERPOSED_SUGGESTION_COUNT)
+        : [],
     },
     { key: "results", kind: "results", rows: results.map(createRow) },
     { key: "trailingSuggestions", kind: "suggestions", rows: isInterposed ? [] : others },

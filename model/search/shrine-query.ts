@@ -20,10 +20,13 @@ export type ShrinePage = { shrines: ShrineSummary[]; nextCursor: ShrineCursor | 
 
 export type SearchRow = { shrine: ShrineSummary; matchedAlias: string | null };
 
-export type SearchSuggestion = SearchRow & {
-  /** The shrine is famous and a likelier target than any shrine that matches by name. */
-  isLeading: boolean;
-};
+/**
+ * A "leading" shrine is famous and a likelier target than any that matches by name. A "weak" one
+ * is obscure and matches only in the middle of an alias.
+ */
+export type SuggestionStrength = "leading" | "strong" | "weak";
+
+export type SearchSuggestion = SearchRow & { strength: SuggestionStrength };
 
 export type SearchHighlights = { bestKnown: ShrineSummary[]; suggestions: SearchSuggestion[] };
 

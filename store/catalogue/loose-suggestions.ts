@@ -43,5 +43,5 @@ export async function findLooseSuggestions(
         and ${or(...interpretations.map(buildInterpretationCondition))}
       order by rank desc, ${sql.raw(`sort_key_${query.language}`)} limit ${MAX_SUGGESTION_COUNT}`,
   );
-  return rows.map(({ shrine }) => ({ shrine, matchedAlias: null, isLeading: false }));
+  return rows.map(({ shrine }) => ({ shrine, matchedAlias: null, strength: "strong" }));
 }

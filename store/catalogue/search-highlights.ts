@@ -2,9 +2,17 @@ import { sql } from "drizzle-orm";
 import { partition } from "es-toolkit";
 
 import { FAMOUS_PROMINENCE, WELL_KNOWN_PROMINENCE } from "@/model/catalogue";
-import { createSearchPatterns } from "@/model/search/search-patterns";
+import {
+  createAliasPatterns,
+  createSearchPatterns,
+  createShrineTypePatterns,
+} from "@/model/search/search-patterns";
 import { matchesPatterns, TERM_START } from "@/model/search/search-terms";
-import type { SearchHighlights, ShrineQuery } from "@/model/search/shrine-query";
+import type {
+  SearchHighlights,
+  ShrineQuery,
+  SuggestionStrength,
+} from "@/model/search/shrine-query";
 import type { ShrineSummary } from "@/model/shrine";
 import { findLooseSuggestions } from "@/store/catalogue/loose-suggestions";
 import { findTextCandidates } from "@/store/catalogue/query-plan";
@@ -12,10 +20,13 @@ import { buildFilterCondition, buildPatternCondition } from "@/store/catalogue/s
 import { selectSummaries } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
-type AliasMatch = { prominence: number; aliases: string[] };
-
-/** `aliasMatch` is null when the name or reading matches. */
-type RankedMatch = { shrine: ShrineSummary; aliasMatch: AliasMatch | null };
+/** `aliases` is null when the name or reading matches. */
+type RankedMatch = {
+  shrine: ShrineSummary;
+  prominence: number;
+  score: number;
+  aliases: string[] | null;
+};
 
 /** Added to the prominence of a shrine that matches at the start of a name: "usa" means Usa. */
 const PREFIX_BONUS = 25;
@@ -23,38 +34,46 @@ const MAX_BEST_KNOWN_COUNT = 3;
 const MAX_LEADING_COUNT = 3;
 const MAX_MATCH_COUNT = 12;
 
-/** Returns the well-known name matches and the alias matches, likeliest target first. */
+function anchorPatterns(patterns: string[]): string[] {
+  return patterns.map((pattern) => TERM_START + pattern.replace(TERM_START, ""));
+}
+
+/**
+ * Returns the well-known name matches, the alias matches, and the famous shrines that differ only
+ * in their shrine type, likeliest target first.
+ */
 async function selectRankedMatches(
   reader: QueryBuilder,
   query: ShrineQuery,
   patterns: string[],
 ): Promise<RankedMatch[]> {
-  const candidates = await findTextCandidates(reader, "highlight", patterns);
-  const isNameMatch = buildPatternCondition("name_terms", patterns);
-  const prefixes = patterns.map((pattern) => TERM_START + pattern.replace(TERM_START, ""));
+  const aliasPatterns = createAliasPatterns(patterns);
+  const typePatterns = createShrineTypePatterns(patterns);
+  const candidates = await findTextCandidates(reader, "highlight", [
+    ...aliasPatterns,
+    ...typePatterns,
+  ]);
   // Text that thousands of aliases hold suggests only well-known shrines.
   const source = candidates
     ? sql`${candidates.source} where true`
     : sql`shrines where prominence >= ${WELL_KNOWN_PROMINENCE}`;
 
-  const rows = await selectSummaries<string | null>(
+  const isNameMatch = buildPatternCondition("name_terms", patterns);
+  const isSuggested = sql`${buildPatternCondition("alias_terms", aliasPatterns)}
+    or prominence >= ${FAMOUS_PROMINENCE} and ${buildPatternCondition("name_terms", typePatterns)}`;
+  const score = sql`prominence + ${PREFIX_BONUS} * iif(${isNameMatch},
+    ${buildPatternCondition("name_terms", anchorPatterns(patterns))},
+    ${buildPatternCondition("alias_terms", anchorPatterns(aliasPatterns))})`;
+  const rows = await selectSummaries<string>(
     reader,
-    sql`iif(${isNameMatch}, null,
-      (select json_object('prominence', prominence, 'aliases', json(aliases))
-        from shrine_details where shrine_details.number = shrines.number))`,
+    sql`json_object('prominence', prominence, 'score', ${score}, 'aliases', json(iif(${isNameMatch},
+      null, (select aliases from shrine_details where shrine_details.number = shrines.number))))`,
     sql`from ${source}
-      and iif(${isNameMatch},
-        prominence >= ${WELL_KNOWN_PROMINENCE}, ${buildPatternCondition("alias_terms", patterns)})
+      and iif(${isNameMatch}, prominence >= ${WELL_KNOWN_PROMINENCE}, ${isSuggested})
       and ${buildFilterCondition("shrines", query)}
-      order by prominence + ${PREFIX_BONUS} * iif(${isNameMatch},
-        ${buildPatternCondition("name_terms", prefixes)},
-        ${buildPatternCondition("alias_terms", prefixes)}) desc, id
-      limit ${MAX_MATCH_COUNT}`,
+      order by ${score} desc, id limit ${MAX_MATCH_COUNT}`,
   );
-  return rows.map(({ shrine, value }) => ({
-    shrine,
-    aliasMatch: value ? JSON.parse(value) : null,
-  }));
+  return rows.map(({ shrine, value }) => ({ shrine, ...JSON.parse(value) }));
 }
 
 /** Ignores the filters: text that names a shrine is not reinterpreted because they hide it. */
@@ -70,8 +89,14 @@ async function hasNameMatch(reader: QueryBuilder, patterns: string[]): Promise<b
 function selectMatchedAlias(aliases: string[], patterns: string[]): string | null {
   const isLatin = (text: string): boolean => /[a-z]/i.test(text);
   const hasTypedScript = (alias: string): boolean => isLatin(alias) === patterns.some(isLatin);
+  const aliasPatterns = createAliasPatterns(patterns);
   const orderedAliases = partition(aliases, hasTypedScript).flat();
-  return orderedAliases.find((alias) => matchesPatterns(alias, patterns)) ?? null;
+  return orderedAliases.find((alias) => matchesPatterns(alias, aliasPatterns)) ?? null;
+}
+
+function rateSuggestion({ prominence, score }: RankedMatch, canLead: boolean): SuggestionStrength {
+  if (canLead && prominence >= FAMOUS_PROMINENCE) return "leading";
+  return score >= WELL_KNOWN_PROMINENCE ? "strong" : "weak";
 }
 
 /** Returns what `arrangeSearchSections` shows around the pages of `listShrines`. */
@@ -86,16 +111,16 @@ export async function findSearchHighlights(
     return { bestKnown: [], suggestions: await findLooseSuggestions(reader, query) };
   }
 
-  const nameMatches = matches.filter((match) => !match.aliasMatch);
+  const nameMatches = matches.filter((match) => !match.aliases);
   const topNameIndex = nameMatches[0] ? matches.indexOf(nameMatches[0]) : Infinity;
   const leadingLimit = Math.min(topNameIndex, MAX_LEADING_COUNT);
   return {
     bestKnown: nameMatches.slice(0, MAX_BEST_KNOWN_COUNT).map((match) => match.shrine),
-    suggestions: matches.flatMap(({ shrine, aliasMatch }, index) => {
-      if (!aliasMatch) return [];
-      const matchedAlias = selectMatchedAlias(aliasMatch.aliases, patterns);
-      const isLeading = index < leadingLimit && aliasMatch.prominence >= FAMOUS_PROMINENCE;
-      return [{ shrine, matchedAlias, isLeading }];
+    suggestions: matches.flatMap((match, index) => {
+      if (!match.aliases) return [];
+      const matchedAlias = selectMatchedAlias(match.aliases, patterns);
+      const strength = rateSuggestion(match, index < leadingLimit);
+      return [{ shrine: match.shrine, matchedAlias, strength }];
     }),
   };
 }

@@ -29,8 +29,9 @@ export function buildList(values: (string | number)[]): SQL {
   return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Uses `instr`, in which `%` and `_` are ordinary characters. `patterns` is not empty. */
+/** Uses `instr`, in which `%` and `_` are ordinary characters. */
 export function buildPatternCondition(column: TermsColumn, patterns: string[]): SQL {
+  if (patterns.length === 0) return sql`false`;
   const conditions = patterns.map((pattern) => sql`instr(${sql.raw(column)}, ${pattern}) > 0`);
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
