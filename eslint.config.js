@@ -51,7 +51,7 @@ const UI_LAYERS = ["app", "components", "hooks"];
 
 const importDirectionConfigs = [
   restrictImports(["**/*.{ts,tsx}"], APP_RESTRICTIONS),
-  restrictImports(["{dev,tests,e2e,bench}/**/*.{ts,tsx}"], [SERVER_IMPORT]),
+  restrictImports(["{dev,tests,e2e,bench}/**/*.{ts,tsx}", "playwright.config.ts"], [SERVER_IMPORT]),
   restrictImports(["index.ts"], [SERVER_IMPORT, DEV_IMPORT]),
   restrictImports(
     ["{components,hooks}/**/*.{ts,tsx}"],
