@@ -1,34 +1,21 @@
-import { count, eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { CollectionProgress } from "@/model/collection-progress";
 import { calculateProgress, type PrefectureVisitCounts, type Progress } from "@/model/progress";
 import { listCollections, listPrefectures, listRegions } from "@/store/catalogue/catalogue-info";
-import { shrines } from "@/store/catalogue/catalogue-tables";
 import { getShrineSummaries } from "@/store/catalogue/shrine-lookup";
 import type { QueryBuilder } from "@/store/database";
-import { customShrines, isLiveVisit, visits } from "@/store/user-tables";
+import { buildVisitedShrines } from "@/store/visited-shrines";
 
-function listPrefectureVisitCounts(reader: QueryBuilder): Promise<PrefectureVisitCounts[]> {
-  const visited = reader
-    .selectDistinct({ shrineId: visits.shrineId })
-    .from(visits)
-    .where(isLiveVisit)
-    .as("visited");
-  const snapshotPrefectureCode = reader
-    .select({ code: sql`${visits.shrineSnapshot} ->> 'prefectureCode'` })
-    .from(visits)
-    .where(sql`${isLiveVisit} and ${visits.shrineId} = ${visited.shrineId}`)
-    .limit(1);
-  const prefectureCode = sql<number>`coalesce(
-    ${shrines.prefectureCode}, ${customShrines.prefectureCode}, ${snapshotPrefectureCode}
-  )`.as("visited_prefecture_code");
-
-  return reader
-    .select({ prefectureCode, listedCount: count(shrines.id), shrineCount: count() })
-    .from(visited)
-    .leftJoin(shrines, eq(shrines.id, visited.shrineId))
-    .leftJoin(customShrines, eq(customShrines.id, visited.shrineId))
-    .groupBy(({ prefectureCode }) => prefectureCode);
+async function listPrefectureVisitCounts(reader: QueryBuilder): Promise<PrefectureVisitCounts[]> {
+  const rows = await reader.values<[number, number, number]>(sql`
+    select prefecture_code, sum(is_listed), count(*) from ${buildVisitedShrines()}
+    group by prefecture_code`);
+  return rows.map(([prefectureCode, listedCount, shrineCount]) => ({
+    prefectureCode,
+    listedCount,
+    shrineCount,
+  }));
 }
 
 export async function getProgress(reader: QueryBuilder): Promise<Progress> {

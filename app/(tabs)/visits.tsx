@@ -1,14 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-
-import { TabHeader } from "@/components/ui/headers";
-import { Screen } from "@/components/ui/screen";
-
-export default function Route(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <TabHeader title={t("tab.visits")} />
-    </Screen>
-  );
-}
+export { VisitsScreen as default } from "@/components/journal/visits-screen";

@@ -7,42 +7,40 @@ import { PinCard } from "@/components/map/pin-card";
 import { AppMap } from "@/components/ui/app-map";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useUserLocation } from "@/hooks/location/use-user-location";
-import { useMapProblem } from "@/hooks/map/use-map-problem";
-import { useLanguage } from "@/hooks/use-language";
-import { calculateEnclosingBounds } from "@/model/geo";
-import { createShrineMarker } from "@/model/map";
+import { useShrinesMap } from "@/hooks/map/use-shrines-map";
+import type { Coordinates } from "@/model/geo";
 import type { ShrineSummary } from "@/model/shrine";
-import { selectShrineTitle } from "@/model/shrine-labels";
-
-const MIN_MARGIN_METRES = 500;
 
 /** Room for the pins and labels at the edge of the camera's bounds. */
 const EDGE_INSET = 48;
 
+export type ShrinesMapProps = {
+  shrines: ShrineSummary[];
+  /** Joined in order by a line. */
+  route?: Coordinates[];
+};
+
 /** A map of the given shrines, which fills the rest of a screen. */
-export function ShrinesMap({ shrines }: { shrines: ShrineSummary[] }): ReactElement {
-  const language = useLanguage();
+export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useUserLocation();
-  const { problem, setLoadState } = useMapProblem();
-  const [camera] = useState({ bounds: calculateEnclosingBounds(shrines, MIN_MARGIN_METRES) });
+  const { mapProps, problem, zoomInOn } = useShrinesMap(shrines);
   const [selectedId, setSelectedId] = useState<string>();
   const bottom = insets.bottom + EDGE_INSET;
 
   return (
     <View style={styles.frame}>
       <AppMap
+        {...mapProps}
         isInteractive
-        camera={camera}
-        markers={shrines.map((shrine) =>
-          createShrineMarker(shrine, selectShrineTitle(shrine, language)),
-        )}
+        route={route}
         selectedMarkerId={selectedId}
         userPosition={position}
         contentInsets={{ top: EDGE_INSET, left: EDGE_INSET, right: EDGE_INSET, bottom }}
-        onMarkerPress={(marker) => setSelectedId(marker.id)}
+        onMarkerPress={(marker) =>
+          marker.kind === "cluster" ? zoomInOn(marker) : setSelectedId(marker.id)
+        }
         onMapPress={() => setSelectedId(undefined)}
-        onLoadStateChange={setLoadState}
       />
       <View style={[styles.overlay, { top: SPACING.md }]}>
         {problem && <MapProblemBanner problem={problem} />}

@@ -1,0 +1,98 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoImage } from "@/components/photo/photo-image";
+import { OriginBadge } from "@/components/shrine/shrine-badges";
+import { ShrineName } from "@/components/shrine/shrine-name";
+import { AppText } from "@/components/ui/app-text";
+import { RatingStars } from "@/components/ui/rating-stars";
+import { ToriiIcon } from "@/components/ui/torii-icon";
+import { Touchable } from "@/components/ui/touchable";
+import { SyncFailureIcon } from "@/components/visit/sync-failure-icon";
+import { SPACING } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
+import { useLanguage } from "@/hooks/use-language";
+import { useColors } from "@/hooks/use-theme";
+import { formatCalendarDate } from "@/model/calendar-date";
+import { selectCoverPhoto } from "@/model/cover-photo";
+import type { TimelineEntry } from "@/model/timeline";
+import type { Photo } from "@/model/visit";
+
+/** A column beside the text and never under it, so that no photo lowers the text's contrast. */
+function FadingCover({ photo }: { photo: Photo | undefined }): ReactElement {
+  const { card } = useColors();
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View aria-hidden style={[styles.cover, isTextLarge && styles.narrowCover]}>
+      {photo ? (
+        <>
+          <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+          <LinearGradient
+            colors={[card, `${card}66`, `${card}00`]}
+            locations={[0, 0.28, 0.55]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={StyleSheet.absoluteFill}
+          />
+        </>
+      ) : (
+        <View style={styles.torii}>
+          <ToriiIcon size={isTextLarge ? 48 : 80} color="accentTint" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+type VisitRowProps = { entry: TimelineEntry; showsNotes: boolean };
+
+export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const language = useLanguage();
+  return (
+    <Touchable onPress={() => router.push(`/visit/${visit.id}`)} style={styles.row}>
+      <View style={styles.texts}>
+        <ShrineName
+          shrine={shrine}
+          detail={formatCalendarDate(visit.visitDate, "dayMonth", language)}
+        />
+        <View style={styles.facts}>
+          <RatingStars rating={visit.rating} />
+          <SyncFailureIcon syncState={visit.syncState} />
+          {visit.tags.map((tag) => (
+            <AppText key={tag} variant="caption" color="textSecondary">
+              {t(`tag.${tag}`)}
+            </AppText>
+          ))}
+        </View>
+        {showsNotes && visit.notes !== "" && (
+          <AppText variant="caption" numberOfLines={2}>
+            {visit.notes}
+          </AppText>
+        )}
+        <OriginBadge origin={shrine.origin} />
+      </View>
+      <FadingCover photo={selectCoverPhoto(visit.photos)} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 112, flexDirection: "row" },
+  texts: {
+    flex: 1,
+    alignItems: "flex-start",
+    justifyContent: "center",
+    gap: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  cover: { width: "46%", justifyContent: "center" },
+  narrowCover: { width: "24%" },
+  torii: { alignItems: "flex-end", paddingRight: "16%" },
+});

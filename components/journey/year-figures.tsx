@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { SPACING } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
+import { formatEraYears } from "@/model/japanese-era";
+import type { YearSummary } from "@/model/journey";
+
+type YearFiguresProps = { summary: YearSummary; accessory?: ReactNode };
+
+/** The year, in both calendars, over its four totals. */
+export function YearFigures({ summary, accessory }: YearFiguresProps): ReactElement {
+  const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const { year, visitCount, newShrineCount, newPrefectureCodes, goshuinCount } = summary;
+  const totals = [
+    { value: visitCount, caption: t("year.visits", { count: visitCount }) },
+    { value: newShrineCount, caption: t("year.newShrines", { count: newShrineCount }) },
+    {
+      value: newPrefectureCodes.length,
+      caption: t("year.newPrefectures", { count: newPrefectureCodes.length }),
+    },
+    { value: goshuinCount, caption: t("year.goshuin") },
+  ];
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.names}>
+          <AppText variant="largeTitle" color="accent" isMincho maxFontSizeMultiplier={1.5}>
+            {year}
+          </AppText>
+          <AppText color="textSecondary" isMincho>
+            {formatEraYears(year)}
+          </AppText>
+        </View>
+        {accessory}
+      </View>
+      <View style={styles.totals}>
+        {totals.map(({ value, caption }) => (
+          <View key={caption} accessible style={isTextLarge && styles.halfWidth}>
+            <AppText variant="title" isMincho>
+              {value.toLocaleString("en")}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {caption}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center" },
+  names: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
+  },
+  totals: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+  halfWidth: { width: "47%" },
+});

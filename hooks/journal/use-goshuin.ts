@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import { useVisitPages, type PagedList } from "@/hooks/journal/use-visit-pages";
+import { useLanguage } from "@/hooks/use-language";
+import { useStoreQuery } from "@/hooks/use-store-query";
+import { formatCalendarDate } from "@/model/calendar-date";
+import { selectShrineTitle } from "@/model/shrine-labels";
+import { extractGoshuinEntries, type GoshuinEntry } from "@/model/timeline";
+import { countGoshuinPhotos, getGoshuinVisitPage } from "@/store/journal/goshuin";
+
+export function useGoshuin(): PagedList<GoshuinEntry> & { totalCount: number } {
+  const visitList = useVisitPages(["goshuinVisits"], getGoshuinVisitPage);
+  const { data: storedCount } = useStoreQuery(["goshuinCount"], countGoshuinPhotos);
+  const entries = visitList.data && extractGoshuinEntries(visitList.data);
+  return { ...visitList, data: entries, totalCount: storedCount ?? entries?.length ?? 0 };
+}
+
+/** Returns a function that describes the page at `index` to a screen reader. */
+export function useGoshuinLabel(
+  totalCount: number,
+): (entry: GoshuinEntry, index: number) => string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return ({ shrine, visit }, index) =>
+    t("goshuin.page", {
+      shrineName: selectShrineTitle(shrine, language),
+      date: formatCalendarDate(visit.visitDate, "medium", language),
+      number: index + 1,
+      total: totalCount,
+    });
+}

@@ -1,0 +1,30 @@
+import { differenceInCalendarDays, parseISO } from "date-fns";
+
+import { formatCalendarDate } from "@/model/calendar-date";
+import type { Language } from "@/model/language";
+import type { CalendarDate } from "@/model/visit";
+
+/** Both ends are included. */
+export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
+
+export function getCalendarYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function createYearRange(year: number): DateRange {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+}
+
+/** Writes a year that both ends share once, where `language` puts it. */
+export function formatDateRange({ startDate, endDate }: DateRange, language: Language): string {
+  if (startDate === endDate) return formatCalendarDate(startDate, "medium", language);
+  const shortStyle =
+    getCalendarYear(startDate) === getCalendarYear(endDate) ? "dayMonth" : "medium";
+  return language === "ja"
+    ? `${formatCalendarDate(startDate, "medium", "ja")}〜${formatCalendarDate(endDate, shortStyle, "ja")}`
+    : `${formatCalendarDate(startDate, shortStyle, "en")} – ${formatCalendarDate(endDate, "medium", "en")}`;
+}
