@@ -56,7 +56,7 @@ export function createForm(parts: Record<string, unknown>) {
   const form = new FormData();
   for (const [name, value] of Object.entries(parts)) {
     if (Buffer.isBuffer(value))
-      form.append(name, new Blob([value], { type: "image/jpeg" }), "photo.jpg");
+      form.append(name, new Blob([new Uint8Array(value)], { type: "image/jpeg" }), "photo.jpg");
     else if (value !== undefined) form.append(name, String(value));
   }
   return form;

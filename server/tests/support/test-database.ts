@@ -3,12 +3,11 @@ import { connectDatabase } from "../../src/database/client.js";
 import { migrateDatabase } from "../../src/database/migrate.js";
 import { createLogger } from "../../src/logger.js";
 
-const SERVER_URL =
-  process.env.DATABASE_URL ?? "postgres://postgres:postgres@127.0.0.1:5432/yashiro";
+const DEFAULT_URL = "postgres://postgres:postgres@127.0.0.1:5432/yashiro";
 const logger = createLogger("silent");
 
 function getDatabaseUrl(name: string) {
-  const url = new URL(SERVER_URL);
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_URL);
   url.pathname = name;
   return url.href;
 }

@@ -39,3 +39,5 @@ export async function createTestEnvironment() {
 
   return { database, inbox, photoPath, variables, listPhotoFiles, query, dispose };
 }
+
+export type TestEnvironment = Awaited<ReturnType<typeof createTestEnvironment>>;
