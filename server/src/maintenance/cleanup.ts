@@ -81,7 +81,7 @@ async function deleteUnreferencedFiles(
 
 /**
  * Safe to run in several processes at once. It touches only the directories of accounts that the
- * database knows, so a server started on an empty or wrong database deletes no photo.
+ * database knows, so a server started on an empty database deletes no photo.
  */
 export async function runCleanup(context: AppContext, signal?: AbortSignal): Promise<void> {
   await deleteExpiredRows(context.database);
