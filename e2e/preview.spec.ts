@@ -27,3 +27,13 @@ test("the preview reaches the real server and its inbox", async ({ app, page, em
 
   await expect(await page.request.post("/api/auth/verify", { data: { email, code } })).toBeOK();
 });
+
+test("a second device has its own storage", async ({ app, secondApp }) => {
+  const seed = { visits: [{ shrine: "八坂神社", pictures: ["day" as const] }] };
+  await app.open({ route: "/guide", seed });
+
+  await secondApp.open({ route: "/guide" });
+
+  expect(await app.getPhotoDigests()).not.toEqual({});
+  expect(await secondApp.getPhotoDigests()).toEqual({});
+});

@@ -6,8 +6,10 @@ type Box = { left: number; right: number; top: number; bottom: number };
 
 const PIN_RADIUS = 16;
 const SELECTED_PIN_RADIUS = 23;
-const LABEL_HEIGHT = 18;
-const LABEL_MAX_WIDTH = 150;
+const LABEL_GAP = 4;
+const LABEL_LINE_HEIGHT = 13;
+/** The `max-width` of a label in map.css. */
+const LABEL_MAX_WIDTH = 104;
 
 function hasOverlap(first: Box, second: Box): boolean {
   return (
@@ -18,9 +20,11 @@ function hasOverlap(first: Box, second: Box): boolean {
   );
 }
 
-function estimateLabelWidth(label: string): number {
-  const characterWidth = /\p{Script=Latin}/u.test(label) ? 6.5 : 11;
-  return Math.min(label.length * characterWidth, LABEL_MAX_WIDTH);
+function estimateLabelBox(label: string, centerX: number, top: number): Box {
+  const textWidth = label.length * (/\p{Script=Latin}/u.test(label) ? 6 : 11);
+  const halfWidth = Math.min(textWidth, LABEL_MAX_WIDTH) / 2;
+  const bottom = top + LABEL_GAP + Math.ceil(textWidth / LABEL_MAX_WIDTH) * LABEL_LINE_HEIGHT;
+  return { left: centerX - halfWidth, right: centerX + halfWidth, top, bottom };
 }
 
 /** Returns the ids of the shrines whose label covers no pin and no other label at `zoom`. */
@@ -41,8 +45,7 @@ export function selectLabelledIds(
   const labelledIds = new Set<string>();
   for (const { marker, x, bottom: top } of pins) {
     if (marker.kind === "cluster") continue;
-    const halfWidth = estimateLabelWidth(marker.label) / 2;
-    const box = { left: x - halfWidth, right: x + halfWidth, top, bottom: top + LABEL_HEIGHT };
+    const box = estimateLabelBox(marker.label, x, top);
     if (occupiedBoxes.some((occupiedBox) => hasOverlap(box, occupiedBox))) continue;
     occupiedBoxes.push(box);
     labelledIds.add(marker.id);

@@ -7,7 +7,7 @@ import japanOutline from "./japan-outline.json";
 
 export const MAP_COLORS = {
   light: { sea: "#C4DEEB", land: "#EEEAE1", border: "#D3CBBE", grid: "#FFFFFF" },
-  dark: { sea: "#15222B", land: "#262220", border: "#463F3A", grid: "#35302C" },
+  dark: { sea: "#172833", land: "#151312", border: "#3A3532", grid: "#242120" },
 };
 
 /** The outline is too coarse for a street map, so a grid replaces it between these zoom levels. */

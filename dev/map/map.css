@@ -58,12 +58,11 @@
 .map-label {
   position: absolute;
   top: calc(100% + 5px);
-  max-width: 150px;
-  overflow: hidden;
+  width: max-content;
+  max-width: 104px;
   font-size: 11px;
   font-weight: 600;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 13px;
   pointer-events: none;
 }
 

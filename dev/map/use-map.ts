@@ -28,6 +28,18 @@ function getViewport(map: MapLibreMap): MapViewport {
   };
 }
 
+function moveCamera(map: MapLibreMap, props: MapViewProps, duration: number): void {
+  const { camera, contentInsets: insets = NO_INSETS } = props;
+  if ("bounds" in camera) {
+    const { west, south, east, north } = camera.bounds;
+    map.fitBounds([west, south, east, north], { duration, padding: insets, linear: true });
+  } else {
+    const offsetX = (insets.left - insets.right) / 2;
+    const offsetY = (insets.top - insets.bottom) / 2;
+    map.easeTo({ ...camera, duration, offset: [offsetX, offsetY] });
+  }
+}
+
 function isMarkerEvent({ originalEvent }: MapMouseEvent): boolean {
   return (originalEvent.target as Element).closest(".map-pin") !== null;
 }
@@ -72,6 +84,8 @@ export function useMap(
       setZoom(newMap.getZoom());
       getProps().onViewportChange?.(getViewport(newMap));
     });
+    // Screenshots resize the window, and a static map should look as if it had opened at that size.
+    if (!isInteractive) newMap.on("resize", () => moveCamera(newMap, getProps(), 0));
     newMap.on("movestart", () => setIsIdle(false));
     newMap.on("styledata", () => setIsIdle(false));
     newMap.on("idle", () => setIsIdle(true));
@@ -87,18 +101,8 @@ export function useMap(
   useEffect(() => {
     if (!map) return;
     const duration = hasCamera.current ? CAMERA_ANIMATION_MS : 0;
-    const insets = getProps().contentInsets ?? NO_INSETS;
     hasCamera.current = true;
-    if ("bounds" in camera) {
-      const { west, south, east, north } = camera.bounds;
-      map.fitBounds([west, south, east, north], { duration, padding: insets, linear: true });
-    } else {
-      const offset: [number, number] = [
-        (insets.left - insets.right) / 2,
-        (insets.top - insets.bottom) / 2,
-      ];
-      map.easeTo({ ...camera, duration, offset });
-    }
+    moveCamera(map, { ...getProps(), camera }, duration);
   }, [map, camera]);
 
   return { map, zoom, isIdle };
