@@ -4,23 +4,24 @@ import { forEachBatch } from "@/model/catalogue-batches";
 export type GramField = "name" | "highlight";
 
 /**
- * A substring of the search terms. A rare gram lists the shrines that hold it. A common one has no
- * list; each of its one-character extensions is a gram instead. So any text that occurs in a term
+ * A substring of the search terms. A rare gram lists all the shrines that hold it. A common one
+ * does not; each of its one-character extensions is a gram too. So any text that occurs in a term
  * either is a common gram or starts with a rare one.
  */
-export type Gram = { gram: string; shrineCount: number; shrineNumbers: number[] | null };
+export type Gram = GramStatistics & { shrineNumbers: number[] };
 
 export type GramStatistics = { gram: string; shrineCount: number; isRare: boolean };
 
-/** `gram` is the rare gram whose shrines include every match, or null for a common pattern. */
-export type GramSelection = { gram: string | null; shrineCount: number };
+export type GramIndexOptions = {
+  /** A gram that more shrines hold is common. */
+  rareGramLimit: number;
+  /** The shrines that a common gram still lists. */
+  alwaysListedNumbers: Set<number>;
+};
 
 /** `offsets` are the positions in `text` at which a gram of the current length may start. */
 type IndexedTerm = { text: string; shrineNumbers: number[]; offsets: number[] };
 
-/** About where reading a gram's shrines costs as much as scanning for a page of matches. */
-const RARE_GRAM_SHARE = 0.03;
-const MIN_RARE_GRAM_LIMIT = 32;
 const MAX_LOOKUP_LENGTH = 20;
 const TERM_BATCH_SIZE = 500;
 const GRAM_BATCH_SIZE = 20;
@@ -57,13 +58,20 @@ async function groupTermsByGram(
   return termsByGram;
 }
 
-function createGram(gram: string, terms: IndexedTerm[], rareGramLimit: number): Gram {
+function createGram(gram: string, terms: IndexedTerm[], options: GramIndexOptions): Gram {
   // Counts a shrine once per term, which is close enough for choosing a query plan.
   const shrineCount = terms.reduce((sum, term) => sum + term.shrineNumbers.length, 0);
-  if (shrineCount > rareGramLimit) return { gram, shrineCount, shrineNumbers: null };
-  const shrineNumbers = new Set<number>();
-  for (const term of terms) term.shrineNumbers.forEach((number) => shrineNumbers.add(number));
-  return { gram, shrineCount, shrineNumbers: [...shrineNumbers] };
+  const isRare = shrineCount <= options.rareGramLimit;
+  const numbers = new Set<number>();
+  if (isRare || options.alwaysListedNumbers.size > 0) {
+    for (const term of terms) {
+      for (const number of term.shrineNumbers) {
+        if (isRare || options.alwaysListedNumbers.has(number)) numbers.add(number);
+      }
+    }
+  }
+  // In ascending order, SQLite reads the rows page by page.
+  return { gram, shrineCount, isRare, shrineNumbers: [...Uint32Array.from(numbers).sort()] };
 }
 
 /**
@@ -72,10 +80,9 @@ function createGram(gram: string, terms: IndexedTerm[], rareGramLimit: number): 
  */
 export async function buildGramIndex(
   shrineNumbersByTerm: Map<string, number[]>,
-  shrineCount: number,
+  options: GramIndexOptions,
   saveGrams: (grams: Gram[], fraction: number) => Promise<void>,
 ): Promise<void> {
-  const rareGramLimit = Math.max(MIN_RARE_GRAM_LIMIT, shrineCount * RARE_GRAM_SHARE);
   let terms: IndexedTerm[] = [];
   await forEachBatch([...shrineNumbersByTerm.keys()], TERM_BATCH_SIZE, (batch) => {
     for (const term of batch) {
@@ -92,10 +99,10 @@ export async function buildGramIndex(
     const termsByGram = await groupTermsByGram(terms, length, commonGrams);
     await forEachBatch([...termsByGram], GRAM_BATCH_SIZE, async (batch) => {
       for (const [text, gramTerms] of batch) {
-        const gram = createGram(text, gramTerms, rareGramLimit);
-        if (!gram.shrineNumbers) commonGrams.add(text);
+        const gram = createGram(text, gramTerms, options);
+        if (!gram.isRare) commonGrams.add(text);
         unsavedGrams.push(gram);
-        unsavedNumberCount += gram.shrineNumbers?.length ?? 0;
+        unsavedNumberCount += gram.shrineNumbers.length;
       }
       if (unsavedNumberCount < SAVE_THRESHOLD) return;
       unsavedNumberCount = 0;
@@ -121,12 +128,12 @@ export function listLookupGrams(pattern: string): string[] {
   return grams;
 }
 
-/** Picks the rarest gram of `pattern`. Returns null when no term can hold the pattern. */
-export function selectGram(pattern: string, statistics: GramStatistics[]): GramSelection | null {
+/** Returns `pattern` as a common gram, else its rarest gram, or null when no term holds it. */
+export function selectGram(pattern: string, statistics: GramStatistics[]): GramStatistics | null {
   const text = createLookupText(pattern);
   const grams = statistics.filter(({ gram }) => text.includes(gram));
   const commonGram = grams.find(({ gram, isRare }) => !isRare && gram === text);
-  if (commonGram) return { gram: null, shrineCount: commonGram.shrineCount };
+  if (commonGram) return commonGram;
 
   const rareGrams = grams.filter((gram) => gram.isRare);
   if (!rareGrams.some(({ gram }) => text.startsWith(gram))) return null;

@@ -62,11 +62,15 @@ function selectPage(
   const cursorCondition = cursor
     ? sql`and (sort_value, id) > (${cursor.sortValue}, ${cursor.id})`
     : undefined;
+  // The subquery sorts only keys, so that summaries are built for one page and no more.
   return selectSummaries(
     reader,
-    sql`${sortValue} as sort_value`,
-    sql`from ${source} where ${buildMatchCondition(query, plan)} ${cursorCondition}
-      order by sort_value, id limit ${limit}`,
+    sql`sort_value`,
+    sql`from (
+      select number, ${sortValue} as sort_value from ${source}
+      where ${buildMatchCondition(query, plan)} ${cursorCondition}
+      order by sort_value, id limit ${limit}
+    ) cross join shrines using (number) order by sort_value, id`,
   );
 }
 

@@ -91,7 +91,8 @@ export const searchGrams = sqliteTable("search_grams", {
   field: text("field").$type<GramField>().notNull(),
   gram: text("gram").notNull(),
   shrineCount: integer("shrine_count").notNull(),
-  shrineNumbers: text("shrine_numbers", { mode: "json" }).$type<number[]>(),
+  isRare: integer("is_rare", { mode: "boolean" }).notNull(),
+  shrineNumbers: text("shrine_numbers", { mode: "json" }).$type<number[]>().notNull(),
 });
 
 /** A run of neighbouring shrines, with its bounding box as a centre and half extents. */

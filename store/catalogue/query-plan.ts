@@ -1,4 +1,5 @@
 import { sql, type SQL } from "drizzle-orm";
+import { compact, minBy, sumBy, uniq } from "es-toolkit";
 
 import {
   listLookupGrams,
@@ -14,8 +15,8 @@ import type { QueryBuilder } from "@/store/database";
 /** A FROM clause whose rows of `shrines` include every match. */
 export type CandidateSet = { source: SQL; shrineCount: number };
 
-/** `candidates` is null when the text is so common that a scan soon meets enough matches. */
-type TextPlan = { candidates: CandidateSet | null; shrineCount: number };
+/** Unless `isRare`, `source` omits matches; see `GramIndexOptions`. */
+type TextCandidates = CandidateSet & { isRare: boolean };
 
 export type QueryPlan = {
   patterns: string[];
@@ -31,53 +32,53 @@ type Statistics = [
   shrineCount: number,
   blockCount: number,
   hasCustomShrines: number,
-  visitedCount: number | null,
-  savedCount: number | null,
+  visitCount: number,
+  savedCount: number,
   prefectureCount: number | null,
   gramsJson: string,
 ];
 
-/** The visited and saved shrines are counted only up to here; a larger set is never read whole. */
-const MAX_CANDIDATE_COUNT = 2500;
-
-function buildBoundedCount(isNeeded: boolean, ids: SQL): SQL {
-  return isNeeded ? sql`(select count(*) from (${ids} limit ${MAX_CANDIDATE_COUNT}))` : sql`null`;
-}
+/** The cost of passing a row in a scan, relative to that of looking up a candidate. */
+const SCANNED_ROW_COST = 0.3;
 
 function buildGramStatistics(field: GramField, patterns: string[]): SQL {
   return sql`select json_group_array(json_object(
-      'gram', gram, 'shrineCount', shrine_count, 'isRare', shrine_numbers is not null))
-    from json_each(${JSON.stringify([...new Set(patterns.flatMap(listLookupGrams))])})
+      'gram', gram, 'shrineCount', shrine_count, 'isRare', is_rare))
+    from json_each(${JSON.stringify(uniq(patterns.flatMap(listLookupGrams)))})
     cross join search_grams on field = ${field} and gram = value`;
 }
 
-function createTextPlan(field: GramField, patterns: string[], gramsJson: string): TextPlan {
+function createTextCandidates(
+  field: GramField,
+  patterns: string[],
+  gramsJson: string,
+): TextCandidates {
   const statistics: GramStatistics[] = JSON.parse(gramsJson);
-  const selections = patterns.flatMap((pattern) => selectGram(pattern, statistics) ?? []);
-  const shrineCount = selections.reduce((sum, selection) => sum + selection.shrineCount, 0);
-  const grams = [...new Set(selections.map((selection) => selection.gram))];
-  if (grams.includes(null)) return { candidates: null, shrineCount };
-
+  const grams = uniq(patterns.flatMap((pattern) => selectGram(pattern, statistics) ?? []));
   // SQLite never reorders a cross join, so the candidates drive the query.
   const source = sql`(select ${grams.length > 1 ? sql`distinct` : undefined} value as candidate
-      from search_grams, json_each(shrine_numbers) where field = ${field} and gram in ${grams})
+      from search_grams, json_each(shrine_numbers)
+      where field = ${field} and gram in ${grams.map(({ gram }) => gram)})
     cross join shrines on number = candidate`;
-  return { candidates: { source, shrineCount }, shrineCount };
+  return {
+    source,
+    shrineCount: sumBy(grams, (gram) => gram.shrineCount),
+    isRare: grams.every((gram) => gram.isRare),
+  };
 }
 
-/** Returns the shrines that may hold one of `patterns` in `field`, or null if many do. */
+/** Looks up the shrines that may hold one of `patterns` in `field`. */
 export async function findTextCandidates(
   reader: QueryBuilder,
   field: GramField,
   patterns: string[],
-): Promise<CandidateSet | null> {
+): Promise<TextCandidates> {
   const [gramsJson] = await reader.get<[string]>(buildGramStatistics(field, patterns));
-  return createTextPlan(field, patterns, gramsJson).candidates;
+  return createTextCandidates(field, patterns, gramsJson);
 }
 
-function createIdSet(ids: SQL, shrineCount: number | null): CandidateSet[] {
-  if (shrineCount === null || shrineCount >= MAX_CANDIDATE_COUNT) return [];
-  return [{ source: sql`(${ids}) cross join shrines on id = shrine_id`, shrineCount }];
+function createIdSource(ids: SQL): SQL {
+  return sql`(${ids}) cross join shrines on id = shrine_id`;
 }
 
 /** Reads in one statement what decides between reading a candidate set and scanning in order. */
@@ -87,36 +88,39 @@ export async function planShrineQuery(
   pageSize: number,
 ): Promise<QueryPlan> {
   const patterns = createSearchPatterns(query.text);
-  const [shrineCount, blockCount, hasCustom, visitedCount, savedCount, prefectureCount, gramsJson] =
+  // Whole-table counts cost almost nothing, and an upper bound is enough.
+  const [shrineCount, blockCount, hasCustom, visitCount, savedCount, prefectureCount, gramsJson] =
     await reader.get<Statistics>(sql`select
       coalesce((select shrine_count from catalogue_meta), 0),
       (select count(*) from shrine_blocks),
       exists (select 1 from custom_shrines where deleted = 0),
-      ${buildBoundedCount(query.visitedFilter === "visited", VISITED_SHRINE_IDS)},
-      ${buildBoundedCount(query.isSavedOnly, SAVED_SHRINE_IDS)},
+      (select count(*) from visits),
+      (select count(*) from saved_shrines),
       (select shrine_total from prefectures where code = ${query.prefectureCode}),
       (${buildGramStatistics("name", patterns)})`);
-  const textPlan = patterns.length > 0 ? createTextPlan("name", patterns, gramsJson) : null;
 
-  // Assumes that the filters are independent.
-  const selectivity = [textPlan?.shrineCount, visitedCount, savedCount, prefectureCount]
-    .map((count) => Math.min(1, ((count ?? shrineCount) + 1) / (shrineCount + 1)))
-    .reduce((product, share) => product * share);
+  const textSet = patterns.length > 0 && createTextCandidates("name", patterns, gramsJson);
+  const filterSets = compact([
+    query.visitedFilter === "visited" && {
+      source: createIdSource(VISITED_SHRINE_IDS),
+      shrineCount: visitCount,
+    },
+    query.isSavedOnly && { source: createIdSource(SAVED_SHRINE_IDS), shrineCount: savedCount },
+    // SQLite reads a prefecture through its index by itself.
+    prefectureCount !== null && { source: sql`shrines`, shrineCount: prefectureCount },
+  ]);
+  // Assumes that the conditions are independent.
+  const selectivity = compact([textSet, ...filterSets])
+    .map((set) => Math.min(1, (set.shrineCount + 1) / (shrineCount + 1)))
+    .reduce((product, share) => product * share, 1);
 
-  // SQLite reads a prefecture through its index by itself.
-  const prefectureSets =
-    prefectureCount === null ? [] : [{ source: sql`shrines`, shrineCount: prefectureCount }];
-  const [smallestSet = null] = [
-    ...(textPlan?.candidates ? [textPlan.candidates] : []),
-    ...createIdSet(VISITED_SHRINE_IDS, visitedCount),
-    ...createIdSet(SAVED_SHRINE_IDS, savedCount),
-    ...prefectureSets,
-  ].sort((left, right) => left.shrineCount - right.shrineCount);
+  const rareTextSets = textSet && textSet.isRare ? [textSet] : [];
+  const smallestSet = minBy([...rareTextSets, ...filterSets], (set) => set.shrineCount);
   // Rare text may match far fewer shrines than its gram does, and a prefecture may be far from
   // the origin. Either would make a scan much longer than estimated.
-  const isScanPredictable = !textPlan?.candidates && prefectureCount === null;
-  const isScanCheaper =
-    isScanPredictable && pageSize / selectivity < (smallestSet?.shrineCount ?? 0);
+  const isScanPredictable = rareTextSets.length === 0 && prefectureCount === null;
+  const scanCost = (pageSize / selectivity) * SCANNED_ROW_COST;
+  const isScanCheaper = !smallestSet || (isScanPredictable && scanCost < smallestSet.shrineCount);
 
   return {
     patterns,

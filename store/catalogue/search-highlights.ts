@@ -53,25 +53,24 @@ async function selectRankedMatches(
     ...aliasPatterns,
     ...typePatterns,
   ]);
-  // Text that thousands of aliases hold suggests only well-known shrines.
-  const source = candidates
-    ? sql`${candidates.source} where true`
-    : sql`shrines where prominence >= ${WELL_KNOWN_PROMINENCE}`;
 
   const isNameMatch = buildPatternCondition("name_terms", patterns);
   const isSuggested = sql`${buildPatternCondition("alias_terms", aliasPatterns)}
     or prominence >= ${FAMOUS_PROMINENCE} and ${buildPatternCondition("name_terms", typePatterns)}`;
-  const score = sql`prominence + ${PREFIX_BONUS} * iif(${isNameMatch},
-    ${buildPatternCondition("name_terms", anchorPatterns(patterns))},
-    ${buildPatternCondition("alias_terms", anchorPatterns(aliasPatterns))})`;
   const rows = await selectSummaries<string>(
     reader,
-    sql`json_object('prominence', prominence, 'score', ${score}, 'aliases', json(iif(${isNameMatch},
+    sql`json_object('prominence', prominence, 'score', score, 'aliases', json(iif(is_name_match,
       null, (select aliases from shrine_details where shrine_details.number = shrines.number))))`,
-    sql`from ${source}
-      and iif(${isNameMatch}, prominence >= ${WELL_KNOWN_PROMINENCE}, ${isSuggested})
-      and ${buildFilterCondition("shrines", query)}
-      order by ${score} desc, id limit ${MAX_MATCH_COUNT}`,
+    sql`from (
+      select number, ${isNameMatch} as is_name_match,
+        prominence + ${PREFIX_BONUS} * iif(${isNameMatch},
+          ${buildPatternCondition("name_terms", anchorPatterns(patterns))},
+          ${buildPatternCondition("alias_terms", anchorPatterns(aliasPatterns))}) as score
+      from ${candidates.source}
+      where iif(is_name_match, prominence >= ${WELL_KNOWN_PROMINENCE}, ${isSuggested})
+        and ${buildFilterCondition("shrines", query)}
+      order by score desc, id limit ${MAX_MATCH_COUNT}
+    ) cross join shrines using (number) order by score desc, id`,
   );
   return rows.map(({ shrine, value }) => ({ shrine, ...JSON.parse(value) }));
 }
@@ -79,7 +78,7 @@ async function selectRankedMatches(
 /** Ignores the filters: text that names a shrine is not reinterpreted because they hide it. */
 async function hasNameMatch(reader: QueryBuilder, patterns: string[]): Promise<boolean> {
   const candidates = await findTextCandidates(reader, "name", patterns);
-  if (!candidates) return true;
+  if (!candidates.isRare) return true;
   const [hasMatch] = await reader.get<[number]>(sql`select exists (
     select 1 from ${candidates.source} where ${buildPatternCondition("name_terms", patterns)})`);
   return hasMatch === 1;

@@ -1,20 +1,30 @@
 import { WELL_KNOWN_PROMINENCE } from "@/model/catalogue";
-import { buildGramIndex, type GramField } from "@/model/search/gram-index";
+import { buildGramIndex, type GramField, type GramIndexOptions } from "@/model/search/gram-index";
 import { TERM_START } from "@/model/search/search-terms";
 import { searchGrams, type shrines } from "@/store/catalogue/catalogue-tables";
 import { insertStagingRows } from "@/store/catalogue/staging-tables";
 import type { Database } from "@/store/database";
 
-/** For each field, the numbers of the shrines that have each term. */
-type TermIndex = Record<GramField, Map<string, number[]>>;
+type TermIndex = {
+  /** For each field, the numbers of the shrines that have each term. */
+  numbersByTerm: Record<GramField, Map<string, number[]>>;
+  wellKnownNumbers: Set<number>;
+};
 
 const GRAM_FIELDS: GramField[] = ["name", "highlight"];
+/**
+ * Reading a rare gram's n shrines should cost no more than scanning for a page of them, which
+ * passes shrineCount / n rows per match. The two are equal at n = √(this factor × shrineCount).
+ */
+const SCAN_COST_FACTOR = 30;
+/** Text that more aliases hold is too vague to suggest obscure shrines. */
+const RARE_HIGHLIGHT_LIMIT = 120;
 
 export function createTermIndex(): TermIndex {
-  return { name: new Map(), highlight: new Map() };
+  return { numbersByTerm: { name: new Map(), highlight: new Map() }, wellKnownNumbers: new Set() };
 }
 
-function addTerms(numbersByTerm: TermIndex[GramField], terms: string, number: number): void {
+function addTerms(numbersByTerm: Map<string, number[]>, terms: string, number: number): void {
   for (const text of terms.split(TERM_START).slice(1)) {
     const numbers = numbersByTerm.get(TERM_START + text);
     if (numbers) numbers.push(number);
@@ -24,9 +34,11 @@ function addTerms(numbersByTerm: TermIndex[GramField], terms: string, number: nu
 
 export function addShrineTerms(termIndex: TermIndex, shrine: typeof shrines.$inferSelect): void {
   const { number, nameTerms, aliasTerms, prominence } = shrine;
-  addTerms(termIndex.name, nameTerms, number);
-  addTerms(termIndex.highlight, aliasTerms, number);
-  if (prominence >= WELL_KNOWN_PROMINENCE) addTerms(termIndex.highlight, nameTerms, number);
+  addTerms(termIndex.numbersByTerm.name, nameTerms, number);
+  addTerms(termIndex.numbersByTerm.highlight, aliasTerms, number);
+  if (prominence < WELL_KNOWN_PROMINENCE) return;
+  addTerms(termIndex.numbersByTerm.highlight, nameTerms, number);
+  termIndex.wellKnownNumbers.add(number);
 }
 
 export async function stageGrams(
@@ -35,13 +47,27 @@ export async function stageGrams(
   shrineCount: number,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
+  const options: Record<GramField, GramIndexOptions> = {
+    name: {
+      rareGramLimit: Math.sqrt(SCAN_COST_FACTOR * shrineCount),
+      alwaysListedNumbers: new Set(),
+    },
+    highlight: {
+      rareGramLimit: RARE_HIGHLIGHT_LIMIT,
+      alwaysListedNumbers: termIndex.wellKnownNumbers,
+    },
+  };
   for (const [fieldIndex, field] of GRAM_FIELDS.entries()) {
-    await buildGramIndex(termIndex[field], shrineCount, async (grams, fraction) => {
-      const rows = grams.map((gram) => ({ field, ...gram }));
-      await database.write("internal", (transaction) =>
-        insertStagingRows(transaction, searchGrams, rows),
-      );
-      onProgress((fieldIndex + fraction) / GRAM_FIELDS.length);
-    });
+    await buildGramIndex(
+      termIndex.numbersByTerm[field],
+      options[field],
+      async (grams, fraction) => {
+        const rows = grams.map((gram) => ({ field, ...gram }));
+        await database.write("internal", (transaction) =>
+          insertStagingRows(transaction, searchGrams, rows),
+        );
+        onProgress((fieldIndex + fraction) / GRAM_FIELDS.length);
+      },
+    );
   }
 }

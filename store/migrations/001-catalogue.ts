@@ -74,8 +74,7 @@ CREATE TABLE shrines (
   municipality_en TEXT NOT NULL,
   UNIQUE (sort_key_ja, id, name_terms),
   UNIQUE (sort_key_en, id, name_terms),
-  UNIQUE (prefecture_code, number),
-  UNIQUE (prominence, number)
+  UNIQUE (prefecture_code, number)
 );
 
 CREATE TABLE shrine_details (
@@ -89,7 +88,8 @@ CREATE TABLE search_grams (
   field TEXT NOT NULL,
   gram TEXT NOT NULL,
   shrine_count INTEGER NOT NULL,
-  shrine_numbers TEXT,
+  is_rare INTEGER NOT NULL,
+  shrine_numbers TEXT NOT NULL,
   PRIMARY KEY (field, gram)
 );
 
