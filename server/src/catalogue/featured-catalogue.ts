@@ -1,4 +1,4 @@
-import type { Database } from "../database/client.js";
+import { runTransaction, type Database } from "../database/client.js";
 import { assembleCatalogue, convertFeaturedShrine } from "./assemble-catalogue.js";
 import type { Catalogue, CatalogueVersion } from "./catalogue-schema.js";
 import type { CuratedData } from "./curated/curated-schema.js";
@@ -23,7 +23,7 @@ export function seedFeaturedCatalogue(
   database: Database,
   curated: CuratedData = loadCuratedData(),
 ): Promise<CatalogueVersion> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const release = await lockRelease(transaction);
     if (release?.kind === "national") return { version: release.version, kind: release.kind };
     const catalogue = buildFeaturedCatalogue(curated, release && (await decodeRelease(release)));

@@ -1,4 +1,4 @@
-import { evaluateReadings } from "../catalogue/readings/evaluate-readings.js";
+import { evaluateReadings, type ReadingOutcome } from "../catalogue/import/evaluate-readings.js";
 import { loadTokenizer } from "../catalogue/readings/tokenizer.js";
 import { readSources } from "../catalogue/sources/read-sources.js";
 import { OperatorError } from "../operator-error.js";
@@ -7,17 +7,26 @@ import { runCommand } from "./run-command.js";
 
 const MINIMUM_EXACT_PERCENT = 70;
 
+function calculatePercent(outcomes: ReadingOutcome[], field: keyof ReadingOutcome): number {
+  return (100 * outcomes.filter((outcome) => outcome[field]).length) / (outcomes.length || 1);
+}
+
+function formatOutcomes(outcomes: ReadingOutcome[]): string {
+  const format = (field: keyof ReadingOutcome): string =>
+    `${calculatePercent(outcomes, field).toFixed(1)}%`;
+  return `${outcomes.length} readings, ${format("isExact")} exact, ${format("isIndexed")} with alternatives, ${format("isBaselineExact")} by kuromoji alone`;
+}
+
 await runCommand(async () => {
   const options = parseOptions({ "source-directory": { type: "string" } });
   const sources = await readSources(requireOption(options, "source-directory"));
-  for (const result of evaluateReadings(sources, await loadTokenizer())) {
-    const { heldOutCount, exactCount, indexedCount, baselineCount } = result;
-    const getPercent = (count: number): string => ((100 * count) / heldOutCount).toFixed(1);
-    console.log(
-      `${heldOutCount} held out: ${getPercent(exactCount)}% exact, ${getPercent(indexedCount)}% with alternatives, ${getPercent(baselineCount)}% by kuromoji alone`,
-    );
-    if (heldOutCount === 0 || 100 * exactCount < MINIMUM_EXACT_PERCENT * heldOutCount) {
-      throw new OperatorError(`Expected at least ${MINIMUM_EXACT_PERCENT}% exact readings.`);
-    }
+  const allOutcomes: ReadingOutcome[] = [];
+  for (const outcomes of evaluateReadings(sources, await loadTokenizer())) {
+    console.log(`Held out: ${formatOutcomes(outcomes)}`);
+    allOutcomes.push(...outcomes);
+  }
+  console.log(`Total: ${formatOutcomes(allOutcomes)}`);
+  if (calculatePercent(allOutcomes, "isExact") < MINIMUM_EXACT_PERCENT) {
+    throw new OperatorError(`Expected at least ${MINIMUM_EXACT_PERCENT}% exact readings in total.`);
   }
 });

@@ -28,7 +28,7 @@ await runDatabaseCommand(async (database) => {
     sourceDirectory,
     isShrinkAllowed: options["allow-shrink"],
     curated: loadCuratedData(),
-    tokenize: await loadTokenizer(),
+    loadTokenizer,
     reportProgress: console.log,
   });
 

@@ -1,5 +1,4 @@
 import type { CuratedData } from "../curated/curated-schema.js";
-import { ReadingModel } from "../readings/reading-model.js";
 import type { Tokenize } from "../readings/tokenizer.js";
 import type { Sources } from "../sources/read-sources.js";
 import {
@@ -12,7 +11,7 @@ import { Gazetteer } from "./gazetteer.js";
 import { groupRecords } from "./group-records.js";
 import { listFeaturedWarnings, matchFeaturedShrines } from "./match-featured.js";
 import { nameRecords } from "./name-records.js";
-import { findKnownReading, readShrineName } from "./read-name.js";
+import { readShrineName, trainReadingModel } from "./read-name.js";
 
 export type BuildResult = { shrines: ShrineDescription[]; featuredWarnings: string[] };
 
@@ -31,14 +30,10 @@ export function buildShrines(
   );
 
   reportProgress(`Learning readings from ${towns.length} towns and the known shrine readings`);
-  const knownReadings = [
-    ...curated.featuredShrines.map(({ name, nameReading }) => ({ name, reading: nameReading })),
-    ...matches.unmatchedGroups.flatMap((group) => {
-      const reading = findKnownReading(group);
-      return reading ? [{ name: group[0].name, reading }] : [];
-    }),
-  ];
-  const model = new ReadingModel(knownReadings, towns, tokenize);
+  const model = trainReadingModel(matches.unmatchedGroups, towns, tokenize);
+  for (const { name, nameReading } of curated.featuredShrines) {
+    model.learnReading({ name, reading: nameReading });
+  }
 
   reportProgress(`Finding addresses and readings for ${matches.unmatchedGroups.length} shrines`);
   const gazetteer = new Gazetteer(towns, records);

@@ -23,7 +23,7 @@ const MAXIMUM_BORDER_DISTANCE_METRES = 15_000;
 const MAXIMUM_TOWN_DISTANCE_METRES = 100_000;
 const STATED_MUNICIPALITY_RADIUS_METRES = 10_000;
 const NEARBY_TOWN_RADIUS_METRES = 5000;
-const NEARBY_TOWN_COUNT = 40;
+const NEARBY_TOWN_COUNT = 20;
 
 /** "揖保郡太子町" gives "太子町"; the 郡 of "大和郡山市" is no county. */
 function removeCounty(town: Town): string {

@@ -35,6 +35,13 @@ export function compareRecords(first: NamedRecord, second: NamedRecord): number 
   );
 }
 
+/** Returns the number of records by `nameKey`. */
+export function countNames(records: NamedRecord[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { nameKey } of records) counts.set(nameKey, (counts.get(nameKey) ?? 0) + 1);
+  return counts;
+}
+
 /** True for 八幡宮 and 八幡神社, and for either with 宮崎八幡宮. */
 export function areStemsSimilar(firstStem: string, secondStem: string): boolean {
   return (
@@ -90,10 +97,7 @@ function isItemLinkValid(record: NamedRecord, [leader]: RecordGroup): boolean {
 export function groupRecords(records: NamedRecord[]): RecordGroup[] {
   const sortedRecords = [...records].sort(compareRecords);
   const recordIndex = new SpatialIndex(sortedRecords);
-  const nameCounts = new Map<string, number>();
-  for (const { nameKey, kind } of records) {
-    if (kind === "shrine") nameCounts.set(nameKey, (nameCounts.get(nameKey) ?? 0) + 1);
-  }
+  const nameCounts = countNames(records.filter((record) => record.kind === "shrine"));
   const groupsByRecord = new Map<NamedRecord, RecordGroup>();
   const groupsByItemId = new Map<string | undefined, RecordGroup>();
 

@@ -1,4 +1,4 @@
-import type { Database, Transaction } from "../../database/client.js";
+import { runTransaction, type Database, type Transaction } from "../../database/client.js";
 import { assembleCatalogue } from "../assemble-catalogue.js";
 import type { Catalogue } from "../catalogue-schema.js";
 import type { CuratedData } from "../curated/curated-schema.js";
@@ -23,7 +23,7 @@ export type ImportOptions = {
   sourceDirectory: string;
   isShrinkAllowed: boolean;
   curated: CuratedData;
-  tokenize: Tokenize;
+  loadTokenizer: () => Promise<Tokenize>;
   reportProgress: (message: string) => void;
 };
 
@@ -35,11 +35,12 @@ export type ImportResult = {
 
 type Build = BuildResult & { recordCounts: RecordCounts };
 
-/** A function of its own, so that the sources can be garbage-collected before publishing. */
+/** A function of its own, so that the sources and the dictionary are freed before publishing. */
 async function buildFromSources(options: ImportOptions): Promise<Build> {
-  const { sourceDirectory, curated, tokenize, reportProgress } = options;
+  const { sourceDirectory, curated, loadTokenizer, reportProgress } = options;
   reportProgress(`Reading ${sourceDirectory}`);
   const sources = await readSources(sourceDirectory);
+  const tokenize = await loadTokenizer();
   const { recordCounts } = sources;
   return { ...buildShrines(sources, curated, tokenize, reportProgress), recordCounts };
 }
@@ -79,5 +80,5 @@ export async function importCatalogue(
 ): Promise<ImportResult> {
   const build = await buildFromSources(options);
   options.reportProgress(`Publishing ${build.shrines.length} shrines`);
-  return database.transaction((transaction) => publishBuild(transaction, build, options));
+  return runTransaction(database, (transaction) => publishBuild(transaction, build, options));
 }

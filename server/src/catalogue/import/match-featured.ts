@@ -1,6 +1,6 @@
 import type { FeaturedShrine } from "../curated/curated-schema.js";
 import { getNameKey, getStemKey } from "../names/fold-name.js";
-import { areStemsSimilar, compareRecords, type RecordGroup } from "./group-records.js";
+import { areStemsSimilar, compareRecords, countNames, type RecordGroup } from "./group-records.js";
 import { listRecordNames, type NamedRecord } from "./name-records.js";
 import { calculateDistanceMetres, SpatialIndex } from "./spatial-index.js";
 
@@ -11,6 +11,8 @@ export type FeaturedMatches = {
 
 const CONFIRMATION_RADIUS_METRES = 500;
 const SIMILAR_NAME_RADIUS_METRES = 150;
+const APPROACH_RADIUS_METRES = 1500;
+const MAXIMUM_UNCOMMON_NAME_COUNT = 30;
 const MISPLACED_RADIUS_METRES = 5000;
 
 function hasAnyName(record: NamedRecord, names: string[]): boolean {
@@ -24,7 +26,9 @@ export function matchFeaturedShrines(
   groups: RecordGroup[],
 ): FeaturedMatches {
   const groupsByRecord = new Map(groups.flatMap((group) => group.map((record) => [record, group])));
-  const recordIndex = new SpatialIndex([...groupsByRecord.keys()]);
+  const records = groups.flat();
+  const recordIndex = new SpatialIndex(records);
+  const nameCounts = countNames(groups.map(([leader]) => leader));
   const unmatchedGroups = new Set(groups);
   const recordsByFeatured = new Map(featuredShrines.map((shrine) => [shrine, [] as NamedRecord[]]));
 
@@ -35,9 +39,16 @@ export function matchFeaturedShrines(
   // Each rule runs for every shrine before the next, because neighbours share aliases (伊勢神宮).
   const rules: ((shrine: FeaturedShrine, matchCount: number) => NamedRecord[])[] = [
     ({ sourceIds }) =>
-      sourceIds ? groups.flat().filter((record) => sourceIds.includes(record.sourceId)) : [],
+      sourceIds ? records.filter((record) => sourceIds.includes(record.sourceId)) : [],
     (shrine) => findNamesakes(shrine, [shrine.name], CONFIRMATION_RADIUS_METRES),
     (shrine) => findNamesakes(shrine, shrine.aliases, CONFIRMATION_RADIUS_METRES),
+    // The outer gate of a large shrine is often mapped under the shrine's own name.
+    (shrine) =>
+      (nameCounts.get(getNameKey(shrine.name)) ?? 0) <= MAXIMUM_UNCOMMON_NAME_COUNT
+        ? findNamesakes(shrine, [shrine.name], APPROACH_RADIUS_METRES).filter(
+            ({ itemId }) => !itemId,
+          )
+        : [],
     // Without a match so far: a shorter or longer form of the name, or else a wrong position.
     (shrine, matchCount) =>
       recordIndex

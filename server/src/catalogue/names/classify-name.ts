@@ -4,7 +4,7 @@ import { foldVariants } from "./fold-name.js";
  * - `shrine`: names a shrine.
  * - `building`: names a building and its shrine, such as "太田山神社 本殿".
  * - `unnamed`: does not say which shrine it belongs to, such as "本殿" or "神社".
- * - `other`: a temple, tomb, monument, former site or outpost.
+ * - `other`: a temple, tomb, monument, former site, outpost or list of shrines.
  */
 export type NameKind = "shrine" | "building" | "unnamed" | "other";
 
@@ -15,10 +15,10 @@ const BUILDING_SUFFIX =
 const NAME_BEFORE_SUFFIX = /^.+?(?:神社|神宮|大社|八幡宮|天満宮)/;
 
 const GENERIC_NAME =
-  /^(小?神社|お?宮|お?社|[小石]?祠|ほこら|大?明神|神様|氏神様?|屋敷神|[摂末]社|境内社|[本奥里]宮|[本奥]社|(shinto |small )?shrine|jinja|無名.*|名称不明.*)$/i;
+  /^(小?神社|お?宮|お?社|[小石]?祠|ほこら|大?明神|神様|氏神様?|屋敷神|[摂末]社|境内社|[東西]?本宮|[奥里]宮|[本奥]社|(shinto |small )?shrine|jinja|無名.*|名称不明.*)$/i;
 
 const OTHER_NAME =
-  /(寺|会社|古墳|[陵墓廟碑像跡址趾]|跡地|[旧古]社地|廟所|旅所|遥拝[所殿]|駐車場|参道|入口|観音堂?|観世音|地蔵[尊堂]?|菩薩|如来|不動[尊堂]?|明王|道場|[本支]部)$|^廃|^旧.*地$|合祀/;
+  /(寺|会社|古墳|[陵墓廟碑像跡址趾]|跡地|[旧古]社地|廟所|旅所|遥拝[所殿]|駐車場|参道|入口|観音堂?|観世音|地蔵[尊堂]?|菩薩|如来|不動[尊堂]?|明王|道場|[本支]部)$|^廃|^..十社$|^旧.*地$|合祀/;
 
 const SHRINE_ENDING =
   /([社宮神命尊祠戎様]|権現堂?|稲荷[山堂閣]?|八幡|神明|山王|天[王皇]|王子|[竜神]王|弁[財才]?天[女堂]?|大六天|尊天|金[比毘]羅|恵比[寿須]|鎮守|御岳|拝所|合殿|いなり|えびす|じんじゃ|さま|さん)$/;

@@ -12,6 +12,7 @@ export type ParsedLabel = {
 };
 
 const BRACKETED_TEXT = /[([【〔「『<]([^()[\]【】〔〕「」『』<>]*)(?:[)\]】〕」』>]|$)/g;
+const UNPAIRED_BRACKET = /[\p{Open_Punctuation}\p{Close_Punctuation}<>]/gu;
 const INLINE_READING = /^[\p{Script=Han}ヶケノ]+\s*\(([ぁ-ゖー]+)\)\s*(神社|神宮|大社)$/u;
 const LATIN_PHRASE = /\p{Script=Latin}[\p{Script=Latin}\d\s'’.,-]{3,}/gu;
 const JAPANESE_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
@@ -55,8 +56,9 @@ function splitNames(text: string): string[] {
 export function parseLabel(label: string): ParsedLabel {
   const text = normalizeText(label);
   const bracketedTexts = [...text.matchAll(BRACKETED_TEXT)].map((match) => match[1]?.trim() ?? "");
+  const unbracketedText = text.replace(BRACKETED_TEXT, "").replace(UNPAIRED_BRACKET, "");
   const site = bracketedTexts.find((extra) => SITE_DESIGNATION.test(extra)) ?? "";
-  const candidates = [text.replace(BRACKETED_TEXT, ""), ...bracketedTexts].flatMap(splitNames);
+  const candidates = [unbracketedText, ...bracketedTexts].flatMap(splitNames);
   // "Kifune Shrine (貴船神社)" has its Japanese name in the brackets.
   const [firstName = ""] = candidates;
   const mainName = hasJapaneseScript(firstName)

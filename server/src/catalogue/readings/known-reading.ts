@@ -12,6 +12,14 @@ export function katakanaToHiragana(text: string): string {
   return toHiragana(text, { passRomaji: true, convertLongVowelMark: false });
 }
 
+/** One kanji can be silent (和泉, いずみ); more mean that the reading is of a shorter name. */
+function coversName(name: string, reading: string): boolean {
+  const silentUnits = alignReading(name, reading)?.filter(
+    (unit) => unit.reading === "" && /\p{Script=Han}/u.test(unit.character),
+  );
+  return silentUnits !== undefined && silentUnits.length <= 1;
+}
+
 /**
  * Returns `text` as hiragana if it reads the whole of `name`. Sources also hold fragments in
  * historical kana ("フタアラ-"), nicknames and the readings of deities.
@@ -22,6 +30,6 @@ export function parseKnownReading(name: string, text: string): string | undefine
   const isValid =
     /^[ぁ-ゖー]+$/.test(reading) &&
     (expectedEnding?.test(reading) ?? true) &&
-    alignReading(name, reading) !== undefined;
+    coversName(name, reading);
   return isValid ? reading : undefined;
 }

@@ -17,14 +17,18 @@ export class NgramModel {
   addSequence(tokens: string[]): void {
     let history = INITIAL_HISTORY;
     for (const token of tokens) {
-      for (const key of listContextKeys(history)) {
+      for (const key of listContextKeys(history).reverse()) {
         const context: Context = this.#contexts.get(key) ?? {
           totalCount: 0,
           tokenCounts: new Map(),
         };
+        const count = context.tokenCounts.get(token) ?? 0;
         context.totalCount += 1;
-        context.tokenCounts.set(token, (context.tokenCounts.get(token) ?? 0) + 1);
+        context.tokenCounts.set(token, count + 1);
         this.#contexts.set(key, context);
+        // As in Kneser-Ney smoothing, a shorter context counts the distinct longer ones. Otherwise
+        // the thousands of 神社 would make 社 read じゃ after every character.
+        if (count > 0) break;
       }
       history = [history[1], token];
     }

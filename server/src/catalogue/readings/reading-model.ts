@@ -1,125 +1,117 @@
-import { katakanaToHiragana } from "./known-reading.js";
 import type { Town } from "../sources/parse-towns.js";
 import { alignReading, splitCharacters } from "./align-reading.js";
+import { END_TOKEN, searchReadings, type ScoredToken } from "./beam-search.js";
 import { getReadingCosts, isKanaText } from "./character-readings.js";
-import { INITIAL_HISTORY, NgramModel, type History } from "./ngram-model.js";
-import { getPronunciationKey } from "./romanize-name.js";
+import { katakanaToHiragana } from "./known-reading.js";
+import { NgramModel, type History } from "./ngram-model.js";
 import type { Tokenize, Word } from "./tokenizer.js";
 
-/** A token is a character followed by its kana, such as "八はち". */
-type Candidate = { token: string; kana: string; priorProbability: number };
+type Candidate = Omit<ScoredToken, "score"> & { priorProbability: number };
 
-/** A partial reading. */
-type Hypothesis = { history: History; reading: string; score: number };
+/** Two adjacent tokens whose reading has evidence outside the models, and the score it adds. */
+type PairBonus = { firstToken: string; secondToken: string; bonus: number };
 
-/** Added to the score of a token after another, by the first token and then the second. */
-type PairBonuses = Map<string, Map<string, number>>;
-
-const env = (k: string, d: number): number => Number(process.env[k] ?? d);
-const END_TOKEN = "$";
-const BEAM_WIDTH = env("BW", 6);
-const SHRINE_MODEL_WEIGHT = env("SW", 0.7);
-const MAXIMUM_READING_COUNT = 3;
+const SHRINE_MODEL_WEIGHT = 0.7;
 const DICTIONARY_PRIOR = 1e-4;
 const VARIANT_PRIOR = 1e-5;
-/** Scores are natural logarithms of probabilities. */
-const NEARBY_TOWN_BONUS = env("TB", 4);
-const DICTIONARY_WORD_BONUS = env("DB", 1.5);
-const BEAM_SCORE_MARGIN = env("BM", 8);
-const ALTERNATIVE_SCORE_MARGIN = env("AM", 3);
+const NEARBY_TOWN_BONUS = 6;
+const DICTIONARY_WORD_BONUS = 1.5;
+const DESIGNATION_TOKENS = ["神じん", "社じゃ"];
 
 function convertToTokens({ name, reading }: Word): string[] {
   return (alignReading(name, reading) ?? []).map((unit) => unit.character + unit.reading);
 }
 
 /** "大字山田町" lends its name to a shrine as "山田". */
-function getTownWord(town: Town): Word | undefined {
-  const name = town.name.replace(/^大?字/, "");
-  const reading = katakanaToHiragana(town.kana).replaceAll(" ", "");
-  if (!/^[ぁ-ゖ]+$/.test(reading)) return undefined;
-  return /..町$/.test(name)
-    ? { name: name.slice(0, -1), reading: reading.replace(/(ちょう|まち)$/, "") }
-    : { name, reading };
+function convertTownName(name: string, kana: string): string[] {
+  const reading = katakanaToHiragana(kana).replace(/^おおあざ| /g, "");
+  if (!isKanaText(reading)) return [];
+  return convertToTokens({
+    name: name.replace(/^大?字|(?<=..)町$/g, ""),
+    reading: /..町$/.test(name) ? reading.replace(/(ちょう|まち)$/, "") : reading,
+  });
+}
+
+function listPairBonuses(tokens: string[], text: string, bonus: number): PairBonus[] {
+  const pairs: PairBonus[] = [];
+  let firstToken = "";
+  for (const secondToken of tokens) {
+    if (firstToken !== "" && text.includes(firstToken.charAt(0) + secondToken.charAt(0))) {
+      pairs.push({ firstToken, secondToken, bonus });
+    }
+    firstToken = secondToken;
+  }
+  return pairs;
 }
 
 /** A kanji doubles only some consonants, and adds no の before a written one (子ノ神). */
-function canFollow(lastToken: string, { token, kana }: Candidate): boolean {
-  if (/^[^っッ].*っ$/u.test(lastToken))
-    return /^[かきくけこさしすせそたちつてとぱぴぷぺぽ]/.test(kana);
-  return !(/^..+の$/u.test(lastToken) && /^[のノ之乃]の$/.test(token));
-}
-
-/** Returns the hypotheses within `scoreMargin` of the best, best first. */
-function selectBest(hypotheses: Hypothesis[], scoreMargin: number): Hypothesis[] {
-  const bestScore = hypotheses.reduce((best, { score }) => Math.max(best, score), -Infinity);
-  return hypotheses
-    .filter(({ score }) => score >= bestScore - scoreMargin)
-    .sort((first, second) => second.score - first.score);
+function getForbiddenTokens(lastToken: string): RegExp | undefined {
+  if (/^[^っッ].*っ$/u.test(lastToken)) return /^.(?![かきくけこさしすせそたちつてとぱぴぷぺぽ])/u;
+  return /^..+の$/u.test(lastToken) ? /^[のノ之乃]の$/ : undefined;
 }
 
 /**
  * Derives readings of shrine names. Known shrine readings and town readings are aligned character
- * by character and counted in two trigram models; a beam search finds the likeliest readings,
+ * by character and counted in two trigram models. A beam search then finds the likeliest readings,
  * preferring the way that nearby towns and dictionary words read the same pair of characters.
  */
 export class ReadingModel {
   readonly #shrineModel = new NgramModel();
   readonly #townModel = new NgramModel();
-  readonly #tokensByTown = new Map<string, string[]>();
-  readonly #candidatesByCharacter = new Map<string, Map<string, Candidate>>();
+  readonly #tokensByTownName = new Map<string, string[]>();
+  readonly #candidatesByCharacter = new Map<string, Candidate[]>();
+  readonly #cachedReadings = new Map<string, string[]>();
   readonly #tokenize: Tokenize;
 
-  constructor(knownReadings: Word[], towns: Town[], tokenize: Tokenize) {
+  constructor(towns: Town[], tokenize: Tokenize) {
     this.#tokenize = tokenize;
-    for (const word of knownReadings) this.#learnTokens(this.#shrineModel, convertToTokens(word));
     for (const town of towns) {
-      if (this.#tokensByTown.has(town.name + town.kana)) continue;
-      const word = getTownWord(town);
-      const tokens = word ? convertToTokens(word) : [];
-      this.#tokensByTown.set(town.name + town.kana, tokens);
-      // As a shrine's name, so that both models expect the same word endings.
-      if (tokens.length > 0) this.#learnTokens(this.#townModel, [...tokens, "神じん", "社じゃ"]);
+      this.#learnTownName(town.name, town.kana);
+      this.#learnTownName(town.municipality, town.municipalityKana);
     }
   }
 
-  /**
-   * Returns the plausible readings of `name`, likeliest first. With `approximateReading`, taken from
-   * a romanized name, returns only readings that sound like it; there may be none.
-   */
+  learnReading(word: Word): void {
+    this.#learnTokens(this.#shrineModel, convertToTokens(word));
+    this.#cachedReadings.clear();
+  }
+
+  /** See `searchReadings` for the result and for `approximateReading`. */
   deriveReadings(name: string, nearbyTowns: Town[], approximateReading?: string): string[] {
     const text = splitCharacters(name).join("");
-    const pairBonuses = this.#createPairBonuses(text, nearbyTowns);
-    const expectedKey = approximateReading && getPronunciationKey(approximateReading);
-    let beam: Hypothesis[] = [{ history: INITIAL_HISTORY, reading: "", score: 0 }];
-    // The models know single names, so each name in 八幡神社稲荷神社 ends by itself.
-    for (const character of text.replace(/・|(?<=神社)(?=[^・])|$/g, END_TOKEN)) {
-      const hypotheses: Hypothesis[] = [];
-      for (const hypothesis of beam) {
-        hypotheses.push(...this.#extendHypothesis(hypothesis, character, pairBonuses));
-      }
-      const matchingHypotheses = expectedKey
-        ? hypotheses.filter(({ reading }) => expectedKey.startsWith(getPronunciationKey(reading)))
-        : hypotheses;
-      beam = selectBest(matchingHypotheses, BEAM_SCORE_MARGIN).slice(0, BEAM_WIDTH);
-    }
-    const readings = selectBest(beam, ALTERNATIVE_SCORE_MARGIN)
-      .map(({ reading }) => reading)
-      .filter((reading) => !expectedKey || getPronunciationKey(reading) === expectedKey);
-    return [...new Set(readings)].slice(0, MAXIMUM_READING_COUNT);
+    const townKeys = new Set(
+      nearbyTowns.flatMap((town) => [
+        town.name + town.kana,
+        town.municipality + town.municipalityKana,
+      ]),
+    );
+    const townBonuses = [...townKeys].flatMap((key) =>
+      listPairBonuses(this.#tokensByTownName.get(key) ?? [], text, NEARBY_TOWN_BONUS),
+    );
+    // Half of all shrines share their name with another.
+    const cacheKey = JSON.stringify([text, townBonuses, approximateReading]);
+    const cachedReadings = this.#cachedReadings.get(cacheKey);
+    if (cachedReadings) return cachedReadings;
+
+    const wordBonuses = this.#tokenize(text).flatMap((word) =>
+      word.reading ? listPairBonuses(convertToTokens(word), text, DICTIONARY_WORD_BONUS) : [],
+    );
+    const readings = searchReadings(
+      text,
+      (history, character) =>
+        this.#scoreTokens(history, character, [...townBonuses, ...wordBonuses]),
+      approximateReading,
+    );
+    this.#cachedReadings.set(cacheKey, readings);
+    return readings;
   }
 
-  /** Starts as the dictionary's readings; learning adds irregular ones. */
-  #getCandidates(character: string): Map<string, Candidate> {
-    const candidates =
-      this.#candidatesByCharacter.get(character) ??
-      new Map(
-        Array.from(getReadingCosts(character), ([kana, cost]) => {
-          const priorProbability = cost === 0 ? DICTIONARY_PRIOR : VARIANT_PRIOR;
-          return [kana, { token: character + kana, kana, priorProbability }];
-        }),
-      );
-    this.#candidatesByCharacter.set(character, candidates);
-    return candidates;
+  #learnTownName(name: string, kana: string): void {
+    if (this.#tokensByTownName.has(name + kana)) return;
+    const tokens = convertTownName(name, kana);
+    this.#tokensByTownName.set(name + kana, tokens);
+    // As the name of a shrine, so that both models expect the same word endings.
+    if (tokens.length > 0) this.#learnTokens(this.#townModel, [...tokens, ...DESIGNATION_TOKENS]);
   }
 
   #learnTokens(model: NgramModel, tokens: string[]): void {
@@ -128,52 +120,40 @@ export class ReadingModel {
       const [character = ""] = token;
       const kana = token.slice(character.length);
       const candidates = this.#getCandidates(character);
-      if (kana !== "" && !isKanaText(character) && !candidates.has(kana)) {
-        candidates.set(kana, { token, kana, priorProbability: VARIANT_PRIOR });
+      if (kana === "" || isKanaText(character)) continue;
+      if (!candidates.some((candidate) => candidate.token === token)) {
+        candidates.push({ token, kana, priorProbability: VARIANT_PRIOR });
       }
     }
   }
 
-  #createPairBonuses(name: string, nearbyTowns: Town[]): PairBonuses {
-    const pairBonuses: PairBonuses = new Map();
-    function addPairs(tokens: string[], bonus: number): void {
-      for (const [index, token] of tokens.entries()) {
-        const nextToken = tokens[index + 1];
-        if (nextToken === undefined || !name.includes(token.charAt(0))) continue;
-        const bonuses = pairBonuses.get(token) ?? new Map<string, number>();
-        pairBonuses.set(token, bonuses.set(nextToken, bonus));
-      }
-    }
-    for (const word of this.#tokenize(name)) {
-      if (word.reading) addPairs(convertToTokens(word), DICTIONARY_WORD_BONUS);
-    }
-    for (const town of nearbyTowns) {
-      addPairs(this.#tokensByTown.get(town.name + town.kana) ?? [], NEARBY_TOWN_BONUS);
-    }
-    return pairBonuses;
+  /** Starts as the dictionary's readings; learning adds irregular ones. */
+  #getCandidates(character: string): Candidate[] {
+    const candidates =
+      this.#candidatesByCharacter.get(character) ??
+      Array.from(getReadingCosts(character), ([kana, cost]) => ({
+        token: character + kana,
+        kana,
+        priorProbability: cost === 0 ? DICTIONARY_PRIOR : VARIANT_PRIOR,
+      }));
+    this.#candidatesByCharacter.set(character, candidates);
+    return candidates;
   }
 
-  #extendHypothesis(
-    { history, reading, score }: Hypothesis,
-    character: string,
-    pairBonuses: PairBonuses,
-  ): Hypothesis[] {
+  #scoreTokens(history: History, character: string, pairBonuses: PairBonus[]): ScoredToken[] {
     const predictShrineToken = this.#shrineModel.createPredictor(history);
     const predictTownToken = this.#townModel.createPredictor(history);
     const [, lastToken] = history;
-    const bonuses = pairBonuses.get(lastToken);
-    const candidates = [...this.#getCandidates(character).values()].filter((candidate) =>
-      canFollow(lastToken, candidate),
-    );
-    return candidates.map(({ token, kana, priorProbability }) => {
-      const probability =
-        SHRINE_MODEL_WEIGHT * predictShrineToken(token, priorProbability) +
-        (1 - SHRINE_MODEL_WEIGHT) * predictTownToken(token, priorProbability);
-      return {
-        history: token === END_TOKEN ? INITIAL_HISTORY : [lastToken, token],
-        reading: reading + kana,
-        score: score + Math.log(probability) + (bonuses?.get(token) ?? 0),
-      };
-    });
+    const bonuses = pairBonuses.filter(({ firstToken }) => firstToken === lastToken);
+    const forbiddenTokens = getForbiddenTokens(lastToken);
+    return this.#getCandidates(character)
+      .filter(({ token }) => !forbiddenTokens?.test(token))
+      .map(({ token, kana, priorProbability }) => {
+        const probability =
+          SHRINE_MODEL_WEIGHT * predictShrineToken(token, priorProbability) +
+          (1 - SHRINE_MODEL_WEIGHT) * predictTownToken(token, priorProbability);
+        const bonus = bonuses.find(({ secondToken }) => secondToken === token)?.bonus ?? 0;
+        return { token, kana, score: Math.log(probability) + bonus };
+      });
   }
 }

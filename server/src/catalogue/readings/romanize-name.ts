@@ -33,11 +33,11 @@ function romanizeUnits(units: ReadingUnit[]): string {
   const kana = units
     .map(({ character, reading }) => {
       if (isKanaText(character)) return reading;
-      return ` ${reading || character.replace(/[^A-Za-z]/, "")} `;
+      return ` ${reading || character} `;
     })
     .join("")
     .replace(LONG_VOWEL, "");
-  return toRomaji(kana.replaceAll(" ", "")).replaceAll("'", "");
+  return toRomaji(kana.replaceAll(" ", "")).replace(/[^A-Za-z]/g, "");
 }
 
 /** Returns a key that is equal for readings that Hepburn without macrons spells alike. */

@@ -7,6 +7,8 @@ export type Town = Position & {
   prefectureCode: number;
   /** With its county or ward, such as "揖保郡太子町" or "京都市伏見区". */
   municipality: string;
+  /** Katakana. */
+  municipalityKana: string;
   /** Such as "IBO GUN TAISHI CHO". */
   municipalityRomaji: string;
   /** Without the district number (丁目); empty for land that belongs to no town. */
@@ -20,6 +22,7 @@ export type Town = Position & {
 const COLUMNS = {
   prefectureCode: "都道府県コード",
   municipality: "市区町村名",
+  municipalityKana: "市区町村名カナ",
   municipalityRomaji: "市区町村名ローマ字",
   name: "大字町丁目名",
   kana: "大字町丁目名カナ",
@@ -53,6 +56,7 @@ function parseRow(row: Row, lineNumber: number): Town | null {
   return {
     prefectureCode: parseNumber(row, COLUMNS.prefectureCode, PREFECTURES.length, lineNumber),
     municipality: row[COLUMNS.municipality],
+    municipalityKana: row[COLUMNS.municipalityKana],
     municipalityRomaji: row[COLUMNS.municipalityRomaji],
     name: row[COLUMNS.name].replace(/[一二三四五六七八九十]+丁目$|^（大字なし）$/, ""),
     kana: row[COLUMNS.kana].replace(/ \d+$/, ""),
