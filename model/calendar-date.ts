@@ -5,7 +5,7 @@ import type { Language } from "@/model/language";
 import type { CalendarDate } from "@/model/visit";
 
 const DATE_PATTERNS = {
-  full: { en: "EEEE d MMMM yyyy", ja: "yyyy年M月d日（EEE）" },
+  full: { en: "EEEE d\u00a0MMMM yyyy", ja: "yyyy年M月d日（EEE）" },
   medium: { en: "d MMM yyyy", ja: "yyyy年M月d日" },
   dayMonth: { en: "d MMM", ja: "M月d日" },
   monthYear: { en: "MMMM yyyy", ja: "yyyy年M月" },

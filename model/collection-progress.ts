@@ -1,7 +1,7 @@
 import { minBy, sortBy } from "es-toolkit";
 
 import { calculateDistance, type Coordinates } from "@/model/geo";
-import { calculateCompletedFraction, type Completion } from "@/model/progress";
+import type { Completion } from "@/model/progress";
 import type { GlossaryEntry, ShrineSummary } from "@/model/shrine";
 
 export type CollectionProgress = GlossaryEntry &
@@ -14,7 +14,7 @@ export function countRemaining({ visitedCount, totalCount }: Completion): number
 }
 
 /**
- * Picks the unfinished collection with the largest share done, then the fewest shrines left, and
+ * Picks the unfinished collection with the fewest shrines left, preferring one that is begun, and
  * its unvisited shrine nearest to `position`, or its first when there is no position.
  */
 export function selectCollectionGoal(
@@ -23,7 +23,7 @@ export function selectCollectionGoal(
 ): CollectionGoal | null {
   const [collection] = sortBy(
     collections.filter((candidate) => countRemaining(candidate) > 0),
-    [(candidate) => -calculateCompletedFraction(candidate), countRemaining],
+    [(candidate) => (candidate.visitedCount > 0 ? 0 : 1), countRemaining],
   );
   if (!collection) return null;
 

@@ -1,5 +1,5 @@
 import type { Language } from "@/model/language";
-import type { ShrineIdentity } from "@/model/shrine";
+import type { ShrineDetail, ShrineIdentity } from "@/model/shrine";
 
 export type ShrineLabels = {
   /** The name that leads: Japanese in Japanese, romanized in English when there is one. */
@@ -35,4 +35,12 @@ export function createShrineLabels(
     japaneseName: isTitleJapanese ? null : shrine.name,
     area: [...new Set(areaParts)].filter(Boolean).join(language === "ja" ? "" : ", "),
   };
+}
+
+/** Returns the first alias in the language's script that is more than a variant of the title. */
+export function selectPopularName(shrine: ShrineDetail, language: Language): string | undefined {
+  const script = language === "ja" ? /\p{Script=Han}/u : /^[\p{Script=Latin}\s'-]+$/u;
+  const title = selectShrineTitle(shrine, language);
+  const titleStart = title.slice(0, language === "ja" ? 1 : 4);
+  return shrine.aliases.find((alias) => script.test(alias) && !alias.includes(titleStart));
 }

@@ -16,7 +16,7 @@ const VIEW_BOX = { x: 92, y: -2, width: 348, height: 392 };
 
 /** Okinawa's islands in the same coordinates, and the move that brings them into the view box. */
 const INSET = { x: -6, y: 450, width: 104, height: 72 };
-const INSET_TRANSFORM = "translate(346 -134)";
+const INSET_TRANSFORM = "translate(338 -135)";
 
 function calculateShadeOpacity(shrineCount: number): number {
   if (shrineCount >= 10) return 1;
@@ -32,14 +32,17 @@ export function JapanMap({ visitCounts }: JapanMapProps): ReactElement {
 
   function renderPrefecture({ code, path }: PrefectureOutline): ReactElement {
     const shrineCount = visitCounts.find((row) => row.prefectureCode === code)?.shrineCount;
+    const color = shrineCount ? colors.accent : colors.separator;
     return (
       <Path
         key={code}
         d={path}
-        fill={shrineCount ? colors.accent : colors.separator}
-        fillOpacity={shrineCount ? calculateShadeOpacity(shrineCount) : 1}
-        stroke={code === OKINAWA_CODE ? "none" : colors.card}
-        strokeWidth={0.6}
+        fill={color}
+        opacity={shrineCount ? calculateShadeOpacity(shrineCount) : 1}
+        // Okinawa's islands are so small that they need an outline of their own colour to show.
+        stroke={code === OKINAWA_CODE ? color : colors.card}
+        strokeWidth={code === OKINAWA_CODE ? 2 : 0.6}
+        strokeLinejoin="round"
       />
     );
   }

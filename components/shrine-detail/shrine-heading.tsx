@@ -7,13 +7,16 @@ import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
 import { useUserLocation } from "@/hooks/location/use-user-location";
 import { useShrineLabels } from "@/hooks/shrine/use-shrine-labels";
+import { useLanguage } from "@/hooks/use-language";
 import { calculateDistance, formatDistance } from "@/model/geo";
 import type { ShrineDetail } from "@/model/shrine";
+import { selectPopularName } from "@/model/shrine-labels";
 
 export function ShrineHeading({ shrine }: { shrine: ShrineDetail }): ReactElement {
   const { t } = useTranslation();
   const labels = useShrineLabels(shrine);
   const { position } = useUserLocation();
+  const alias = selectPopularName(shrine, useLanguage());
   const distance = position && formatDistance(calculateDistance(position, shrine));
   const reading = shrine.isReadingDerived
     ? t("detail.likelyReading", { reading: shrine.nameReading })
@@ -30,6 +33,7 @@ export function ShrineHeading({ shrine }: { shrine: ShrineDetail }): ReactElemen
         {shrine.name}
       </AppText>
       {!labels.isTitleJapanese && <AppText variant="headline">{labels.title}</AppText>}
+      {alias && <AppText color="textSecondary">{t("list.matchedAlias", { alias })}</AppText>}
       <View style={styles.statusLine}>
         <AppText variant="caption" color="textSecondary">
           {[labels.area, distance].filter(Boolean).join(" · ")}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { CatalogueProgress } from "@/components/shrine/catalogue-progress";
 import { VisitedFilterControl } from "@/components/shrine/visited-filter-control";
-import { AppText } from "@/components/ui/app-text";
 import { Chip, ChipGroup, ChipLabel } from "@/components/ui/chip";
 import { SPACING } from "@/constants/theme";
 import type { ShrineListState } from "@/hooks/shrine-list/use-shrine-list";
@@ -14,12 +13,12 @@ import { useServices } from "@/platform/services-context";
 
 const SORT_ORDERS: ShrineSortOrder[] = ["distance", "name"];
 
-/** The List's filters, sort order and result count. */
+/** The List's filters and sort order. */
 export function ListControls({ list }: { list: ShrineListState }): ReactElement {
   const { t } = useTranslation();
   const { Menu } = useServices().views;
   const getPrefectureName = usePrefectureNames();
-  const { query, shrineCount } = list;
+  const { query } = list;
   const sortLabel = t(`list.sort.${query.sortOrder}`);
   const prefectureName = query.prefectureCode && getPrefectureName(query.prefectureCode);
 
@@ -58,11 +57,6 @@ export function ListControls({ list }: { list: ShrineListState }): ReactElement 
           isSelected={query.isSavedOnly}
           onPress={() => list.updateFilters({ isSavedOnly: !query.isSavedOnly })}
         />
-        {shrineCount ? (
-          <AppText variant="caption" color="textSecondary" style={styles.count}>
-            {t("list.count", { count: shrineCount })}
-          </AppText>
-        ) : null}
       </ChipGroup>
       <CatalogueProgress />
     </View>
@@ -71,5 +65,4 @@ export function ListControls({ list }: { list: ShrineListState }): ReactElement 
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  count: { marginLeft: "auto" },
 });

@@ -6,6 +6,7 @@ import { ListControls } from "@/components/shrine-list/list-controls";
 import { NoMatchesState } from "@/components/shrine-list/no-matches-state";
 import { ShrineResults } from "@/components/shrine-list/shrine-results";
 import { ShrineSearchField } from "@/components/shrine-list/shrine-search-field";
+import { AppText } from "@/components/ui/app-text";
 import { TabHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { useShrineList } from "@/hooks/shrine-list/use-shrine-list";
@@ -18,7 +19,13 @@ export function ShrineListScreen({ prefectureCode }: ShrineListScreenProps): Rea
   const list = useShrineList(prefectureCode);
   return (
     <Screen>
-      <TabHeader title={t("list.title")} />
+      <TabHeader title={t("list.title")}>
+        {list.shrineCount ? (
+          <AppText color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {t("list.count", { count: list.shrineCount })}
+          </AppText>
+        ) : null}
+      </TabHeader>
       <ShrineSearchField
         text={list.query.text}
         onChangeText={(text) => list.updateFilters({ text })}

@@ -47,6 +47,7 @@ export function SearchField({
         autoCapitalize="none"
         spellCheck={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.3}
         onChangeText={onChangeText}
         style={[styles.input, { color: colors.text }]}
       />

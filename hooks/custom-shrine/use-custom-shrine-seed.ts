@@ -15,20 +15,21 @@ const positionSchema = z
 /** The editor's first values, from its route. Null when `shrineId` is not one of the user's. */
 export function useCustomShrineSeed(): UseQueryResult<CustomShrineSeed | null> {
   const params = useLocalSearchParams<{ shrineId?: string; name?: string }>();
-  const userPosition = useUserLocation().position;
+  const { position: userPosition, status } = useUserLocation();
+  const routePosition = positionSchema.safeParse(params).data;
+  const needsUserPosition = params.shrineId === undefined && routePosition === undefined;
 
   return useStoreQuery(
     ["customShrineSeed", params],
     async (reader) => {
       if (params.shrineId === undefined) {
-        const position =
-          positionSchema.safeParse(params).data ?? positionSchema.safeParse(userPosition).data;
+        const position = routePosition ?? positionSchema.safeParse(userPosition).data;
         return { name: params.name ?? "", position: position ?? null };
       }
       const shrine = await getShrineDetail(reader, params.shrineId);
       if (shrine?.origin !== "custom") return null;
       return { id: shrine.id, name: shrine.name, position: { lat: shrine.lat, lng: shrine.lng } };
     },
-    { keepsPreviousData: true },
+    { isEnabled: !needsUserPosition || status !== null, keepsPreviousData: true },
   );
 }

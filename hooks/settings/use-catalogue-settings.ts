@@ -9,7 +9,7 @@ import { getCatalogueMeta } from "@/store/catalogue/catalogue-info";
 type CatalogueSettings = {
   version: string | undefined;
   /** The catalogue's size, after the outcome of a check that went well. */
-  description: string;
+  description: string | undefined;
   /** Set only for a check that the user asked for, as is `errorMessage`. */
   outcome: string | undefined;
   errorMessage: string | undefined;
@@ -30,7 +30,7 @@ export function useCatalogueSettings(): CatalogueSettings {
 
   return {
     version: meta?.version,
-    description: [outcome, size].filter(Boolean).join(" · "),
+    description: [outcome, size].filter(Boolean).join(" · ") || undefined,
     outcome: isRequested ? outcome : undefined,
     // The daily check fails whenever the phone is offline, which is no error of the user's.
     errorMessage:

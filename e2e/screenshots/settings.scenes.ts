@@ -1,0 +1,69 @@
+import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
+
+import type { AppDriver } from "../support/app-driver";
+import { defineScene } from "../support/scene";
+import { serveCatalogue } from "../support/serve-catalogue";
+
+const seed = {
+  visits: [{ shrine: "八坂神社", pictures: ["day" as const, "goshuin" as const] }],
+  savedShrines: ["貴船神社"],
+};
+
+async function answerUploads(app: AppDriver, status: number) {
+  await app.page.route("**/api/visits/*", (route) => route.fulfill({ status, json: {} }));
+}
+
+defineScene("settings-delete-all", async (app, capture) => {
+  await app.open({ route: "/settings", seed });
+  await app.page.getByText(app.t("settings.catalogue.upToDate")).waitFor();
+  await capture("settings");
+  await app.setSwitches({ isOffline: true });
+  await app.getText("settings.checkForUpdate").click();
+  await capture("settings-update-failed", app.getText("settings.catalogue.failed.unreachable"));
+  await app.setSwitches({ isOffline: false });
+  await serveCatalogue(app.page, SMALL_CATALOGUE);
+  await app.page.route("**/api/catalogue", () => {});
+  await app.getText("settings.checkForUpdate").click();
+  await capture("settings-updating", app.getText("catalogueProgress.downloading"));
+  await app.getText("sources.title").click();
+  await capture("data-sources");
+  await app.getButton("common.back").click();
+  await app.getText("privacy.title").click();
+  await capture("privacy");
+  await app.getButton("common.back").click();
+  await app.getText("deleteAll.action").click();
+  await app.getDialogButton("deleteAll.confirm").waitFor();
+});
+
+defineScene("backup-session-expired", async (app, capture) => {
+  const email = `visitor-${Date.now() % 100_000}@example.com`;
+  await answerUploads(app, 422);
+  await app.open({ route: "/settings", seed });
+  await app.getText("signIn.action").click();
+  await capture("sign-in-email");
+  await app.getField("signIn.email.label").fill(email);
+  await app.getButton("signIn.email.submit").click();
+  const code = await app.waitForCode(email);
+  await app.getField("signIn.code.label").fill(code === "000000" ? "111111" : "000000");
+  await capture("sign-in-code-error", app.getText("signIn.error.invalidCode"));
+  await app.getField("signIn.code.label").fill(code);
+  await app.getText("backup.failure.refused").waitFor();
+  await capture("backup-failed");
+
+  await answerUploads(app, 500);
+  await app.getText("common.retry").click();
+  await app.getText("backup.interruption.unreachable").waitFor();
+  await capture("backup-waiting");
+  await app.getText("signOut.action").click();
+  await capture("sign-out");
+  await app.getDialogButton("common.cancel").click();
+
+  await app.page.unroute("**/api/visits/*");
+  await app.getText("backup.syncNow").click();
+  await app.getText("backup.done").waitFor();
+  await capture("backup-done");
+
+  await app.page.route("**/api/visits*", (route) => route.fulfill({ status: 401, json: {} }));
+  await app.getText("backup.syncNow").click();
+  await app.getText("backup.sessionExpired.detail").waitFor();
+});

@@ -1,0 +1,131 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { KYOTO_POSITION, SYSTEM_SETTINGS_URL } from "@/dev/stand-ins/simulated-device";
+import { calculateDistance, MAIN_ISLANDS_BOUNDS } from "@/model/geo";
+import { pressButton } from "@/tests/support/press-button";
+import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
+import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
+
+const LONDON_POSITION = { lat: 51.5, lng: -0.12 };
+
+function renderMap(options: RenderAppOptions = {}) {
+  return renderApp({ catalogue: SMALL_CATALOGUE, ...options });
+}
+
+function getMapProps() {
+  return screen.getByTestId("map").props;
+}
+
+describe("pins", () => {
+  const seed = { visits: [{ shrine: "八坂神社" }], savedShrines: ["賀茂御祖神社"] };
+
+  test.each([
+    "Yasaka Jinja, visited",
+    "Kamo Mioya Jinja, saved",
+    "Fushimi Inari Taisha, unvisited",
+  ])("show the status: %s", async (name) => {
+    await renderMap({ seed });
+
+    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+  });
+
+  test("the Visited filter hides unvisited pins", async () => {
+    await renderMap({ seed });
+    await screen.findByRole("button", { name: "Fushimi Inari Taisha, unvisited" });
+
+    await userEvent.press(screen.getByRole("radio", { name: "Visited" }));
+
+    await waitFor(() => expect(getMapProps().markers).toMatchObject([{ id: "yasaka" }]));
+  });
+
+  test("a pin opens a card with the name, distance and visited badge", async () => {
+    await renderMap({ seed });
+
+    await pressButton("Yasaka Jinja, visited");
+
+    const card = await screen.findByRole("button", { name: /八坂神社/ });
+    expect(card).toHaveTextContent(/Yasaka Jinja.*638 m.*Visited/);
+  });
+
+  test("the card opens the shrine's page", async () => {
+    await renderMap({ seed });
+    await pressButton("Yasaka Jinja, visited");
+
+    await pressButton(/八坂神社/);
+
+    await waitFor(() => expect(screen).toHavePathname("/shrine/yasaka"));
+  });
+
+  test("a cluster zooms in on its shrines", async () => {
+    await renderMap({ switches: { locationPermission: "denied" } });
+
+    await pressButton(/^\d shrines, unvisited/);
+
+    expect(getMapProps().camera).toMatchObject({ center: { lat: expect.closeTo(35, 0) } });
+  });
+});
+
+describe("Near me", () => {
+  test("asks for permission and shows 5 km around the user", async () => {
+    await renderMap({ switches: { locationPermission: "undetermined" } });
+
+    await pressButton("Near me");
+
+    await waitFor(() => {
+      const northEdge = { ...KYOTO_POSITION, lat: getMapProps().camera.bounds.north };
+      expect(calculateDistance(KYOTO_POSITION, northEdge)).toBeCloseTo(5000, 0);
+    });
+  });
+
+  test("shows a banner that links to the settings when location is denied", async () => {
+    const app = await renderMap({ switches: { locationPermission: "denied" } });
+
+    await pressButton("Near me");
+    await screen.findByText("Location access is off");
+    await pressButton("Open Settings");
+
+    expect(app.getHandoffs().openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
+  });
+
+  test("drops the banner when the user returns with permission granted", async () => {
+    const app = await renderMap({ switches: { locationPermission: "denied" } });
+    await pressButton("Near me");
+    await screen.findByText("Location access is off");
+
+    await app.setSwitches({ locationPermission: "granted" });
+
+    await waitFor(() => expect(screen.queryByText("Location access is off")).toBeNull());
+  });
+
+  test("tells location being off for the device from being denied", async () => {
+    await renderMap({ switches: { isLocationEnabled: false } });
+
+    await pressButton("Near me");
+
+    expect(await screen.findByText("Location Services are off")).toBeOnTheScreen();
+  });
+
+  test("offers the way back to Japan from abroad", async () => {
+    await renderMap({ switches: { position: LONDON_POSITION } });
+    await pressButton("Near me");
+    await waitFor(() => expect(getMapProps().camera.bounds.east).toBeLessThan(0));
+
+    await pressButton("Show Japan");
+
+    expect(getMapProps().camera).toEqual({ bounds: MAIN_ISLANDS_BOUNDS });
+  });
+});
+
+test("the map stays on Japan at a launch abroad", async () => {
+  await renderMap({ switches: { position: LONDON_POSITION } });
+
+  await waitFor(() => expect(getMapProps().userPosition).toEqual(LONDON_POSITION));
+
+  expect(getMapProps().camera).toEqual({ bounds: MAIN_ISLANDS_BOUNDS });
+});
+
+test("a banner says when the map cannot load offline", async () => {
+  await renderMap({ switches: { isOffline: true } });
+
+  expect(await screen.findByText("Map unavailable offline")).toBeOnTheScreen();
+});

@@ -1,0 +1,91 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+
+import { createCatalogue, createCatalogueShrine } from "@/bench/catalogue-factory";
+import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
+import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
+
+const FIFTY_IN_KYOTO = createCatalogue({
+  shrines: range(50).map((index) =>
+    createCatalogueShrine({ id: `kyoto-${index}`, prefectureCode: 26 }),
+  ),
+});
+
+function renderProgress(options: RenderAppOptions = {}) {
+  return renderApp({ route: "/progress", catalogue: SMALL_CATALOGUE, ...options });
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole("button", { name });
+}
+
+test("all eight regions read 0.0% on a fresh install", async () => {
+  await renderApp({ route: "/progress" });
+
+  expect(await screen.findAllByText("0.0%")).toHaveLength(8);
+});
+
+test("a visit in a prefecture of 50 shrines makes it 1 / 50 and 2.0%", async () => {
+  await renderApp({ route: "/shrine/kyoto-0", catalogue: FIFTY_IN_KYOTO });
+  await userEvent.press(await findButton("Record visit"));
+  await userEvent.press(await screen.findByLabelText("4 of 5 stars"));
+  await userEvent.press(await findButton("Save"));
+  await screen.findByText("1 visit");
+
+  await userEvent.press(await findButton("Back"));
+  await userEvent.press(await screen.findByRole("tab", { name: "Progress" }));
+  await userEvent.press(await findButton(/Kinki/));
+
+  expect(await findButton(/^Kyoto/)).toHaveTextContent(/1 \/ 50\s*2\.0%/);
+});
+
+test("a second visit to a shrine leaves its prefecture's count unchanged", async () => {
+  await renderApp({
+    route: "/region/kinki",
+    catalogue: FIFTY_IN_KYOTO,
+    seed: { visits: [{ shrine: "kyoto-0" }, { shrine: "kyoto-0" }] },
+  });
+
+  expect(await findButton(/^Kyoto/)).toHaveTextContent(/1 \/ 50/);
+});
+
+test("a prefecture opens the List filtered to it", async () => {
+  await renderProgress();
+  await userEvent.press(await findButton(/Kanto/));
+
+  await userEvent.press(await findButton(/^Tokyo/));
+
+  expect(await findButton("Remove filter: Tokyo")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("1 shrine")).toBeOnTheScreen());
+});
+
+describe("collections", () => {
+  test("Progress names the nearest unvisited shrine of the one closest to done", async () => {
+    await renderProgress({ seed: { visits: [{ shrine: "yasaka" }] } });
+
+    expect(await screen.findByText("Closest to done")).toBeOnTheScreen();
+    expect(await findButton(/Nearest still to visit/)).toHaveTextContent(/Kamo Mioya Jinja/);
+  });
+
+  test("a page explains what is counted and lists the shrines", async () => {
+    await renderProgress({ route: "/collection/hachiman-pair" });
+
+    expect(await screen.findByText("Two shrines of Hachiman.")).toBeOnTheScreen();
+    expect(screen.getAllByText("Hachiman Jinja")).toHaveLength(2);
+  });
+
+  test("the map shows a pin for each shrine", async () => {
+    await renderProgress({ route: "/collection/hachiman-pair" });
+
+    await userEvent.press(await screen.findByRole("radio", { name: "Map" }));
+
+    expect(screen.getAllByRole("button", { name: "Hachiman Jinja, unvisited" })).toHaveLength(2);
+  });
+
+  test("a complete one has a seal", async () => {
+    const visits = [{ shrine: "kameoka" }, { shrine: "maizuru" }];
+    await renderProgress({ route: "/collection/hachiman-pair", seed: { visits } });
+
+    expect(await screen.findByRole("img", { name: "Complete" })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,162 @@
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { sortBy } from "es-toolkit";
+import type { ReactTestInstance } from "react-test-renderer";
+
+import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
+import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
+
+function renderList(options: RenderAppOptions = {}) {
+  return renderApp({ route: "/list", catalogue: SMALL_CATALOGUE, ...options });
+}
+
+function searchFor(text: string) {
+  fireEvent.changeText(screen.getByLabelText("Search shrines"), text);
+}
+
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+function getRowIndex(element: ReactTestInstance): number {
+  return element.props.index ?? getRowIndex(element.parent!);
+}
+
+async function waitForTitles(expectedTitles: string[]) {
+  await waitFor(() => {
+    const titles = screen.queryAllByText(/^[A-Z][\w ]+ (Jinja|Taisha)$/);
+    expect(sortBy(titles, [getRowIndex]).map((title) => title.props.children)).toEqual(
+      expectedTitles,
+    );
+  });
+}
+
+const BY_DISTANCE = [
+  "Yasaka Jinja",
+  "Kamo Mioya Jinja",
+  "Fushimi Inari Taisha",
+  "Hachiman Jinja",
+  "Hachiman Jinja",
+  "Anamori Inari Jinja",
+];
+const BY_NAME = [...BY_DISTANCE].sort();
+
+describe("search", () => {
+  test.each(["稲荷", "いなり", "inari"])(
+    "lists only shrines whose name or reading contains %s",
+    async (text) => {
+      await renderList();
+
+      searchFor(text);
+
+      await waitForTitles(["Fushimi Inari Taisha", "Anamori Inari Jinja"]);
+    },
+  );
+
+  test("shows an alias match as a suggestion, with the alias", async () => {
+    await renderList();
+
+    searchFor("下鴨");
+
+    expect(await screen.findByText("Also called 下鴨神社")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Suggestions" })).toBeOnTheScreen();
+  });
+
+  test("tells two namesakes in one prefecture apart by municipality", async () => {
+    await renderList();
+
+    searchFor("八幡神社");
+
+    expect(await screen.findByText("八幡神社 · Kameoka, Kyoto")).toBeOnTheScreen();
+    expect(screen.getByText("八幡神社 · Maizuru, Kyoto")).toBeOnTheScreen();
+  });
+
+  test("clearing the filters of an empty result lists every shrine again", async () => {
+    await renderList();
+    searchFor("zzz");
+    await screen.findByText("No shrines match");
+
+    await userEvent.press(screen.getByRole("button", { name: "Clear filters" }));
+
+    await waitForTitles(BY_DISTANCE);
+  });
+});
+
+describe("sort order", () => {
+  test("is nearest first when the position is known", async () => {
+    await renderList();
+
+    await waitForTitles(BY_DISTANCE);
+  });
+
+  test("changes to name through the menu", async () => {
+    await renderList();
+
+    await userEvent.press(await screen.findByRole("button", { name: "Sort by: Distance" }));
+    await userEvent.press(screen.getByRole("menuitem", { name: "Name" }));
+
+    await waitForTitles(BY_NAME);
+  });
+
+  test("is by name when location is denied", async () => {
+    await renderList({ switches: { locationPermission: "denied" } });
+
+    await waitForTitles(BY_NAME);
+  });
+
+  test("cannot be set to distance when location is denied", async () => {
+    await renderList({ switches: { locationPermission: "denied" } });
+    await waitForTitles(BY_NAME);
+
+    await userEvent.press(screen.getByRole("button", { name: "Sort by: Name" }));
+
+    expect(screen.getByRole("menuitem", { name: "Distance" })).toBeDisabled();
+  });
+});
+
+describe("filters", () => {
+  const seed = { visits: [{ shrine: "八坂神社" }], savedShrines: ["伏見稲荷大社"] };
+
+  test("Visited lists only visited shrines", async () => {
+    await renderList({ seed });
+
+    await userEvent.press(screen.getByRole("radio", { name: "Visited" }));
+
+    await waitForTitles(["Yasaka Jinja"]);
+  });
+
+  test("Unvisited leaves visited shrines out", async () => {
+    await renderList({ seed });
+
+    await userEvent.press(screen.getByRole("radio", { name: "Unvisited" }));
+
+    await waitForTitles(BY_DISTANCE.slice(1));
+  });
+
+  test("Wish list lists only saved shrines", async () => {
+    await renderList({ seed });
+
+    await userEvent.press(screen.getByRole("checkbox", { name: "Wish list" }));
+
+    await waitForTitles(["Fushimi Inari Taisha"]);
+  });
+
+  test("removing the prefecture's chip lists the whole country", async () => {
+    await renderList({ route: "/list?prefectureCode=13" });
+    await waitForTitles(["Anamori Inari Jinja"]);
+
+    await userEvent.press(screen.getByRole("button", { name: "Remove filter: Tokyo" }));
+
+    await waitForTitles(BY_DISTANCE);
+  });
+
+  test("an invalid prefecture in a link is ignored", async () => {
+    await renderList({ route: "/list?prefectureCode=kyoto" });
+
+    await waitForTitles(BY_DISTANCE);
+  });
+});
+
+test("in Japanese a row leads with the Japanese name", async () => {
+  await renderList({ language: "ja" });
+
+  expect(await screen.findByRole("button", { name: /^伏見稲荷大社/ })).toHaveTextContent(
+    /京都府京都市伏見区/,
+  );
+});
