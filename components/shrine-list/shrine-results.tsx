@@ -46,20 +46,11 @@ export function ShrineResults(props: ShrineResultsProps): ReactElement {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<ResultItem>>(null);
-  const items = flattenSections(search.data ?? []);
+  const items = search.isError ? [] : flattenSections(search.data ?? []);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query.text, query.prefectureCode]);
-
-  if (items.length === 0) {
-    return (
-      <>
-        <View style={styles.fixedHeader}>{header}</View>
-        <QueryView query={search}>{() => emptyState}</QueryView>
-      </>
-    );
-  }
 
   return (
     <FlashList
@@ -71,6 +62,11 @@ export function ShrineResults(props: ShrineResultsProps): ReactElement {
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentPadding}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <QueryView query={search}>{() => emptyState}</QueryView>
+        </View>
+      }
       onEndReached={search.loadNextPage}
       onEndReachedThreshold={2}
       renderItem={({ item, index }) => (
@@ -97,6 +93,6 @@ export function ShrineResults(props: ShrineResultsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fixedHeader: { paddingHorizontal: SCREEN_MARGIN },
+  empty: { marginHorizontal: -SCREEN_MARGIN, paddingTop: SPACING.lg },
   laterHeading: { paddingTop: SPACING.lg },
 });
