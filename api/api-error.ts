@@ -8,7 +8,7 @@ type ProblemCode = components["schemas"]["ProblemCode"];
 const problemSchema = z.object({ code: z.string(), retryAfterSeconds: z.number().optional() });
 
 /** "transient" is a lost connection, a timeout, a 5xx, or a reply that is not our server's. */
-export type ApiErrorKind = "transient" | "unauthorized" | "refused";
+type ApiErrorKind = "transient" | "unauthorized" | "refused";
 
 function classifyStatus(status: number | undefined): ApiErrorKind {
   if (status === 401) return "unauthorized";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 /** Removes what differs between keyboards: full-width forms, spaces and zero-width characters. */
 function normalizeInput(text: string): string {

@@ -21,7 +21,7 @@ export class PhotoFileError extends Error {
   }
 }
 
-export type PhotoOptions = Pick<Photo, "takenAt"> & Pick<JpegOptions, "rotationDegrees" | "crop">;
+type PhotoOptions = Pick<Photo, "takenAt"> & Pick<JpegOptions, "rotationDegrees" | "crop">;
 
 /** The platforms report a full disk in different words, so the free space decides the cause. */
 const FULL_DISK_FREE_BYTE_COUNT = 20 * 1024 * 1024;
@@ -47,8 +47,7 @@ async function deleteFiles(store: Store, fileNames: string[]): Promise<void> {
   await Promise.allSettled(fileNames.map((name) => store.photoDirectory.deleteFile(name)));
 }
 
-/** Deletes the photos' files unconditionally. Prefer `releasePhotoFiles`. */
-export function deletePhotoFiles(store: Store, photoIds: string[]): Promise<void> {
+function deletePhotoFiles(store: Store, photoIds: string[]): Promise<void> {
   return deleteFiles(store, photoIds.flatMap(getFileNames));
 }
 

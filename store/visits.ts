@@ -22,7 +22,7 @@ import {
   removeLivePhotoRows,
 } from "@/store/visit-photos";
 
-export type VisitEdit = {
+type VisitEdit = {
   id: string;
   shrineId: string;
   shrineSnapshot: ShrineSnapshot;

@@ -14,7 +14,7 @@ import { endSession, getAccount, startSession } from "@/store/sync/account";
 import { countUserData, deleteLocalData, type UserDataCounts } from "@/store/user-data";
 import { AccountError, convertAccountErrors } from "@/sync/account-error";
 
-export type LocalDataChoice = "upload" | "delete" | "cancel";
+type LocalDataChoice = "upload" | "delete" | "cancel";
 
 /** `previousEmail` is the address being signed in if its account was deleted and is now new. */
 export type ChooseLocalData = (localData: {

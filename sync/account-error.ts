@@ -1,6 +1,6 @@
 import { ApiError } from "@/api/api-error";
 
-export type AccountErrorCode =
+type AccountErrorCode =
   "invalidEmail" | "invalidCode" | "rateLimited" | "mailFailed" | "sessionExpired" | "unreachable";
 
 /** A failure of signing in or of deleting the account, in a form that a screen can put in words. */

@@ -9,7 +9,7 @@ export type SyncProgress =
   | { phase: "pushing" | "downloading"; completedCount: number; totalCount: number };
 
 /** Why the last run stopped early. */
-export type SyncInterruption = "unreachable" | "diskFull";
+type SyncInterruption = "unreachable" | "diskFull";
 
 export type BackupStatus = QueueSummary & {
   state: BackupState;

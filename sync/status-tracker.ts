@@ -16,7 +16,7 @@ type StatusInputs = {
   isOnline: boolean;
 };
 
-export type StatusTracker = {
+type StatusTracker = {
   statusStore: StoreApi<BackupStatus>;
   /** Replaces the activity; an omitted field becomes null. */
   setActivity(activity: Partial<Activity>): void;

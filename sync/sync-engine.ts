@@ -1,8 +1,10 @@
 import type { AxiosInstance } from "axios";
+import { throttle } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 
 import { ApiError } from "@/api/api-error";
 import type { NetworkService, TokenStorage, Unsubscribe } from "@/platform/device-services";
+import type { WriteKind } from "@/store/database";
 import { PhotoFileError } from "@/store/photo-files";
 import type { Store } from "@/store/store";
 import { endSession, getAccount } from "@/store/sync/account";
@@ -14,7 +16,10 @@ import { createStatusTracker } from "@/sync/status-tracker";
 import { createSyncScheduler } from "@/sync/sync-scheduler";
 import { createTaskRunner, DEFAULT_CONCURRENCY } from "@/sync/task-runner";
 
-export type SyncEngineOptions = {
+/** A run commits once per item, and each reload counts all pending rows. */
+const STATUS_RELOAD_INTERVAL_MS = 500;
+
+type SyncEngineOptions = {
   store: Store;
   http: AxiosInstance;
   tokenStorage: TokenStorage;
@@ -38,6 +43,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { store, http, tokenStorage, network, concurrency = DEFAULT_CONCURRENCY } = options;
   const { database } = store;
   const tracker = createStatusTracker(database.reader);
+  const reloadThrottled = throttle(tracker.reload, STATUS_RELOAD_INTERVAL_MS);
   let subscriptions: Unsubscribe[] = [];
   let isStarted = false;
   let isOnline = true;
@@ -101,6 +107,13 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     if (hasReconnected) void scheduler.requestRun();
   }
 
+  function handleCommit(kind: WriteKind): void {
+    if (kind === "sync") reloadThrottled();
+    if (kind !== "userEdit") return;
+    void tracker.reload();
+    void scheduler.requestRun();
+  }
+
   return {
     ...createAccountActions({ store, http, tokenStorage, changeSession }),
     statusStore: tracker.statusStore,
@@ -113,10 +126,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       isStarted = true;
       subscriptions = [
         network.subscribe(handleNetworkChange),
-        database.subscribe((kind) => {
-          if (kind === "userEdit" || kind === "sync") void tracker.reload();
-          if (kind === "userEdit") void scheduler.requestRun();
-        }),
+        database.subscribe(handleCommit),
+        reloadThrottled.cancel,
       ];
       void scheduler.requestRun();
     },

@@ -11,7 +11,7 @@ type SchedulerOptions = {
   onRunFailed(error: unknown, retryDelayMs: number | null): void;
 };
 
-export type SyncScheduler = {
+type SyncScheduler = {
   /** Resolves when a run that started after this call has ended. It never rejects. */
   requestRun(): Promise<void>;
   /** Aborts the current run and starts no other until `callback` has settled. */
