@@ -1,5 +1,7 @@
 import type { AxiosInstance, AxiosRequestConfig } from "axios";
+import { debounce } from "es-toolkit";
 
+import type { components } from "@/api/schema";
 import type { Catalogue, CatalogueShrine, CatalogueVersion } from "@/model/catalogue";
 import { forEachBatch, yieldIfDue } from "@/model/catalogue-batches";
 import {
@@ -8,9 +10,15 @@ import {
   catalogueVersionSchema,
 } from "@/model/catalogue-schema";
 
-const VERSION_TIMEOUT_MS = 15_000;
-/** Allows the compressed national catalogue to arrive at about 100 kbit/s. */
-const DOWNLOAD_TIMEOUT_MS = 300_000;
+/** Fails the type check when a body that the server may send no longer fits `Model`. */
+type Accepting<Model, _Body extends Model> = Model;
+type CatalogueReply = Accepting<Catalogue, components["schemas"]["Catalogue"]>;
+type VersionReply = Accepting<CatalogueVersion, components["schemas"]["CatalogueVersion"]>;
+
+const REQUEST_TIMEOUT_MS = 15_000;
+/** A slow download may take long, but fails when no byte arrives for `STALL_TIMEOUT_MS`. */
+const DOWNLOAD_TIMEOUT_MS = 600_000;
+const STALL_TIMEOUT_MS = 30_000;
 const VALIDATION_BATCH_SIZE = 200;
 
 /** The server answered, but its body is not a usable catalogue. */
@@ -46,29 +54,41 @@ export async function parseCatalogue(json: unknown): Promise<Catalogue> {
   return { ...envelope, shrines: [...shrinesById.values()] };
 }
 
-export function fetchCatalogueVersion(http: AxiosInstance): Promise<CatalogueVersion> {
-  return fetchDocument(http, { url: "/catalogue/version", timeout: VERSION_TIMEOUT_MS }, (json) =>
+export function fetchCatalogueVersion(http: AxiosInstance): Promise<VersionReply> {
+  return fetchDocument(http, { url: "/catalogue/version", timeout: REQUEST_TIMEOUT_MS }, (json) =>
     catalogueVersionSchema.parse(json),
   );
 }
 
 /** Returns the body's decompressed length: progress events count decompressed bytes. */
 async function fetchCatalogueLength(http: AxiosInstance): Promise<number> {
-  const response = await http.head("/catalogue", { timeout: VERSION_TIMEOUT_MS });
+  const response = await http.head("/catalogue", { timeout: REQUEST_TIMEOUT_MS });
   return Number(response.headers["x-uncompressed-length"]);
 }
 
 export async function downloadCatalogue(
   http: AxiosInstance,
   onProgress: (fraction: number) => void,
-): Promise<Catalogue> {
+): Promise<CatalogueReply> {
   const byteCount = await fetchCatalogueLength(http);
+  const controller = new AbortController();
+  const restartStallTimer = debounce(() => controller.abort(), STALL_TIMEOUT_MS);
   const config: AxiosRequestConfig = {
     url: "/catalogue",
     timeout: DOWNLOAD_TIMEOUT_MS,
+    signal: controller.signal,
     onDownloadProgress: ({ loaded }) => {
+      // axios throttles these events, so the last one can arrive after the request has ended.
+      if (controller.signal.aborted) return;
+      restartStallTimer();
       if (byteCount > 0) onProgress(Math.min(1, loaded / byteCount));
     },
   };
-  return fetchDocument(http, config, parseCatalogue);
+  restartStallTimer();
+  try {
+    return await fetchDocument(http, config, parseCatalogue);
+  } finally {
+    restartStallTimer.cancel();
+    controller.abort();
+  }
 }

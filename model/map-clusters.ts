@@ -1,5 +1,8 @@
+import { maxBy, minBy, range, sumBy } from "es-toolkit";
+
 import type { PinStatus } from "@/model/map";
-import { isInCellRange, locateCell, STREET_ZOOM, type MapGrid } from "@/model/map-grid";
+import { isInCellRange, locateCell, UNCLUSTERED_ZOOM, type MapGrid } from "@/model/map-grid";
+import { createPointIndex, type PointIndex } from "@/model/map-point-index";
 import { calculateMapDistance, convertToMapUnits, type MapPoint } from "@/model/map-projection";
 
 /** Shrines of one status at their mean position. */
@@ -21,36 +24,6 @@ const MERGE_POINTS = 60;
 const DISPLACEMENT_STEP_POINTS = 14;
 /** A red pin keeps its position before a blue one, and a blue one before a grey one. */
 const STATUS_PRIORITY: PinStatus[] = ["visited", "saved", "unvisited"];
-
-/** Finds the groups near a point without scanning all of them. */
-function createGroupIndex(cellSize: number): {
-  addGroup(group: ShrineGroup): void;
-  findNearestGroup(point: MapPoint, maxDistance: number): ShrineGroup | undefined;
-} {
-  const groupsByCell = new Map<number, ShrineGroup[]>();
-  const getCellKey = (cellX: number, cellY: number): number => cellX * 2 ** 26 + cellY;
-  return {
-    addGroup(group) {
-      const { cellX, cellY } = locateCell(group, cellSize);
-      const key = getCellKey(cellX, cellY);
-      groupsByCell.set(key, [...(groupsByCell.get(key) ?? []), group]);
-    },
-    findNearestGroup(point, maxDistance) {
-      const { cellX, cellY } = locateCell(point, cellSize);
-      let nearestGroup: ShrineGroup | undefined;
-      let nearestDistance = maxDistance;
-      for (let x = cellX - 1; x <= cellX + 1; x += 1) {
-        for (let y = cellY - 1; y <= cellY + 1; y += 1) {
-          groupsByCell.get(getCellKey(x, y))?.forEach((group) => {
-            const distance = calculateMapDistance(point, group);
-            if (distance < nearestDistance) [nearestGroup, nearestDistance] = [group, distance];
-          });
-        }
-      }
-      return nearestGroup;
-    },
-  };
-}
 
 /**
  * Orders groups by the parity of their cell. Cells of one parity are never adjacent, so a group's
@@ -74,63 +47,89 @@ function sortByCellParity(groups: ShrineGroup[], cellSize: number): ShrineGroup[
 
 function mergeNeighbours(groups: ShrineGroup[], grid: MapGrid): ShrineGroup[] {
   const mergeDistance = convertToMapUnits(MERGE_POINTS, grid.zoom);
-  const index = createGroupIndex(grid.cellSize);
+  const index = createPointIndex<ShrineGroup>(grid.cellSize);
   const mergedGroups: ShrineGroup[] = [];
   for (const group of groups) {
-    const neighbour = index.findNearestGroup(group, mergeDistance);
-    if (neighbour) {
+    const neighbour = minBy(index.listNearbyPoints(group), (other) =>
+      calculateMapDistance(group, other),
+    );
+    if (neighbour && calculateMapDistance(group, neighbour) < mergeDistance) {
       neighbour.shrineCount += group.shrineCount;
     } else {
       const copy = { ...group };
-      index.addGroup(copy);
+      index.addPoint(copy);
       mergedGroups.push(copy);
     }
   }
   return mergedGroups;
 }
 
-/** Returns the first free position on rings of growing radius around `origin`. */
+function isFreePosition(point: MapPoint, index: PointIndex<ShrineGroup>, grid: MapGrid): boolean {
+  const markerSize = convertToMapUnits(MARKER_POINTS, grid.markerZoom);
+  return index
+    .listNearbyPoints(point)
+    .every((other) => calculateMapDistance(point, other) >= markerSize);
+}
+
+/**
+ * Searches rings of growing radius around `origin`. Of a ring's free positions it takes the one
+ * with the most shrines around it, which keeps markers off the sea.
+ */
 function findFreePosition(
   origin: MapPoint,
-  stepLength: number,
-  isFree: (point: MapPoint) => boolean,
+  index: PointIndex<ShrineGroup>,
+  grid: MapGrid,
 ): MapPoint {
+  const stepLength = convertToMapUnits(DISPLACEMENT_STEP_POINTS, grid.markerZoom);
+  const measureDensity = (point: MapPoint): number =>
+    sumBy(
+      index.listNearbyPoints(point),
+      (other) => other.shrineCount / calculateMapDistance(point, other),
+    );
+
   for (let ring = 1; ; ring += 1) {
     const positionCount = ring * 6;
-    for (let index = 0; index < positionCount; index += 1) {
-      const angle = (2 * Math.PI * index) / positionCount;
-      const point = {
+    const freePositions = range(positionCount)
+      .map((step) => (2 * Math.PI * step) / positionCount)
+      .map((angle) => ({
         mapX: origin.mapX + Math.cos(angle) * ring * stepLength,
         mapY: origin.mapY + Math.sin(angle) * ring * stepLength,
-      };
-      if (isFree(point)) return point;
-    }
+      }))
+      .filter((point) => isFreePosition(point, index, grid));
+    const position = maxBy(freePositions, measureDensity);
+    if (position) return position;
   }
 }
 
+/** Groups that fit are placed first, so that a displaced one never displaces another. */
 function separateGroups(groups: ShrineGroup[], grid: MapGrid): PlacedGroup[] {
-  const markerSize = convertToMapUnits(MARKER_POINTS, grid.zoom);
-  const stepLength = convertToMapUnits(DISPLACEMENT_STEP_POINTS, grid.zoom);
-  const index = createGroupIndex(grid.cellSize);
-  const isFree = (point: MapPoint): boolean => !index.findNearestGroup(point, markerSize);
-  return groups.map((group) => {
-    const placedGroup = isFree(group)
-      ? { ...group, isDisplaced: false }
-      : { ...group, ...findFreePosition(group, stepLength, isFree), isDisplaced: true };
-    index.addGroup(placedGroup);
-    return placedGroup;
-  });
+  const index = createPointIndex<ShrineGroup>(grid.cellSize);
+  const placedGroups: PlacedGroup[] = [];
+  const coveredGroups: ShrineGroup[] = [];
+  function placeGroup(group: PlacedGroup): void {
+    index.addPoint(group);
+    placedGroups.push(group);
+  }
+
+  for (const group of groups) {
+    if (isFreePosition(group, index, grid)) placeGroup({ ...group, isDisplaced: false });
+    else coveredGroups.push(group);
+  }
+  for (const group of coveredGroups) {
+    placeGroup({ ...group, ...findFreePosition(group, index, grid), isDisplaced: true });
+  }
+  return placedGroups;
 }
 
 /**
  * Turns the groups of a grid's loaded cells into the markers of its visible cells. Neighbours of
- * one status merge below street zoom; markers that would still overlap are moved apart.
+ * one status merge below `UNCLUSTERED_ZOOM`; markers that would still overlap are moved apart.
  */
 export function arrangeGroups(groups: ShrineGroup[], grid: MapGrid): PlacedGroup[] {
   const sortedGroups = sortByCellParity(groups, grid.cellSize);
   const mergedGroups = STATUS_PRIORITY.flatMap((status) => {
     const statusGroups = sortedGroups.filter((group) => group.status === status);
-    return grid.zoom >= STREET_ZOOM ? statusGroups : mergeNeighbours(statusGroups, grid);
+    return grid.zoom >= UNCLUSTERED_ZOOM ? statusGroups : mergeNeighbours(statusGroups, grid);
   });
   return separateGroups(mergedGroups, grid).filter((group) =>
     isInCellRange(group, grid.visibleCells, grid.cellSize),

@@ -6,7 +6,10 @@ export type CellRange = { minX: number; maxX: number; minY: number; maxY: number
 
 /** The square cells that cover a viewport. They are fixed to the world, not to the screen. */
 export type MapGrid = {
+  /** The camera's zoom rounded down to a whole level; clusters change only with this. */
   zoom: number;
+  /** The same rounded down to a quarter level; it sizes the markers. */
+  markerZoom: number;
   /** In map units. */
   cellSize: number;
   /** The viewport with its padding; markers are returned for these cells. */
@@ -18,7 +21,7 @@ export type MapGrid = {
 /** Up to this zoom, cell totals are computed when a catalogue is installed. */
 export const MAX_PRECOMPUTED_ZOOM = 10;
 /** From this zoom, every shrine has its own pin. */
-export const STREET_ZOOM = 17;
+export const UNCLUSTERED_ZOOM = 17;
 
 const MAX_ZOOM = 22;
 const CELL_POINTS = 72;
@@ -50,7 +53,8 @@ function expandRange({ minX, maxX, minY, maxY }: CellRange, cellCount: number): 
 }
 
 export function createMapGrid({ bounds, center, zoom: cameraZoom }: MapViewport): MapGrid {
-  const zoom = Math.max(0, Math.min(MAX_ZOOM, Math.floor(cameraZoom)));
+  const markerZoom = Math.max(0, Math.min(MAX_ZOOM, Math.floor(cameraZoom * 4) / 4));
+  const zoom = Math.floor(markerZoom);
   const cellSize = calculateCellSize(zoom);
   const northWest = locateCell(projectToMap({ lat: bounds.north, lng: bounds.west }), cellSize);
   const southEast = locateCell(projectToMap({ lat: bounds.south, lng: bounds.east }), cellSize);
@@ -64,6 +68,7 @@ export function createMapGrid({ bounds, center, zoom: cameraZoom }: MapViewport)
   const visibleCells = expandRange(viewportCells, PADDING_CELL_COUNT);
   return {
     zoom,
+    markerZoom,
     cellSize,
     visibleCells,
     loadedCells: expandRange(visibleCells, MARGIN_CELL_COUNT),

@@ -68,11 +68,9 @@ export function createCatalogueUpdater({
     }
 
     setStatus({ phase: "downloading", fraction: 0 });
-    const catalogue = await downloadCatalogue(http, (fraction) => {
-      // axios throttles progress events, so the last one can arrive after the download has ended.
-      if (statusStore.getState().phase !== "downloading") return;
-      setStatus({ phase: "downloading", fraction });
-    });
+    const catalogue = await downloadCatalogue(http, (fraction) =>
+      setStatus({ phase: "downloading", fraction }),
+    );
     // A cache can serve a body that is older than the announced version.
     if (!shouldReplaceCatalogue(installed, catalogue)) {
       throw new InvalidCatalogueError(`Catalogue ${catalogue.version} is not an update.`);

@@ -1,7 +1,8 @@
 import { usePagedStoreQuery } from "@/hooks/use-store-query";
 import { arrangeSearchSections, type SearchSection } from "@/model/search/search-sections";
 import type { ShrineCursor, ShrineQuery } from "@/model/search/shrine-query";
-import { findSearchHighlights, listShrines } from "@/store/catalogue/shrine-list";
+import { findSearchHighlights } from "@/store/catalogue/search-highlights";
+import { listShrines } from "@/store/catalogue/shrine-list";
 
 export type ShrineSearch = {
   /** Undefined until the first page has loaded. */

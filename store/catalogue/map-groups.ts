@@ -2,7 +2,7 @@ import { sql, type SQL } from "drizzle-orm";
 
 import type { PinStatus } from "@/model/map";
 import type { ShrineGroup } from "@/model/map-clusters";
-import { MAX_PRECOMPUTED_ZOOM, STREET_ZOOM, type MapGrid } from "@/model/map-grid";
+import { MAX_PRECOMPUTED_ZOOM, UNCLUSTERED_ZOOM, type MapGrid } from "@/model/map-grid";
 import type { VisitedFilter } from "@/model/shrine";
 import {
   buildSavedCondition,
@@ -55,7 +55,7 @@ function buildFarCells(grid: MapGrid): SQL {
       and cell_y between ${loadedCells.minY} and ${loadedCells.maxY}`;
 }
 
-/** Returns a group per cell and status, or per shrine at street zoom. */
+/** Returns a group per cell and status, or per shrine from `UNCLUSTERED_ZOOM`. */
 export async function listCatalogueGroups(
   reader: QueryBuilder,
   grid: MapGrid,
@@ -67,7 +67,7 @@ export async function listCatalogueGroups(
       sum(map_y_sum) / sum(shrine_count), sum(number_sum)
     from (${cells})
     where ${visitedFilter} != iif(status = 'visited', 'unvisited', 'visited')
-    group by ${grid.zoom >= STREET_ZOOM ? sql`number_sum` : sql`cell_x, cell_y, status`}
+    group by ${grid.zoom >= UNCLUSTERED_ZOOM ? sql`number_sum` : sql`cell_x, cell_y, status`}
     having sum(shrine_count) > 0`);
   // The sum of the shrine numbers of a group of one is that shrine's number.
   return rows.map(([status, shrineCount, mapX, mapY, shrineKey]) => ({

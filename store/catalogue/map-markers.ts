@@ -1,56 +1,37 @@
-import { inArray } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Language } from "@/model/language";
-import type { MapMarker, MapViewport, PinStatus } from "@/model/map";
-import { arrangeGroups, type PlacedGroup, type ShrineGroup } from "@/model/map-clusters";
+import { createShrineMarker, type MapMarker, type MapViewport } from "@/model/map";
+import { arrangeGroups, type ShrineGroup } from "@/model/map-clusters";
 import { createMapGrid, isInCellRange } from "@/model/map-grid";
 import { projectFromMap, projectToMap } from "@/model/map-projection";
 import { matchesVisitedFilter } from "@/model/search/shrine-query";
-import type { ShrineIdentity, ShrineSummary, VisitedFilter } from "@/model/shrine";
-import { shrines } from "@/store/catalogue/catalogue-tables";
+import type { ShrineSummary, VisitedFilter } from "@/model/shrine";
+import { selectShrineTitle } from "@/model/shrine-labels";
+import { createClusterMarker } from "@/model/shrine-markers";
 import { listCatalogueGroups } from "@/store/catalogue/map-groups";
 import { buildList } from "@/store/catalogue/shrine-conditions";
-import { listCustomSummaries } from "@/store/catalogue/shrine-summary";
+import { listCustomSummaries, selectSummaries } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
 type MarkerRequest = { viewport: MapViewport; visitedFilter: VisitedFilter; language: Language };
 
-type PinShrine = Pick<ShrineIdentity, "id" | "name" | "nameEn" | "lat" | "lng">;
-
-function getPinStatus({ isVisited, isSaved }: ShrineSummary): PinStatus {
-  if (isVisited) return "visited";
-  return isSaved ? "saved" : "unvisited";
-}
-
 function createCustomGroup(shrine: ShrineSummary): ShrineGroup {
-  const status = getPinStatus(shrine);
+  const { status } = createShrineMarker(shrine, shrine.name);
   return { ...projectToMap(shrine), status, shrineCount: 1, shrineKey: shrine.id };
 }
 
-async function listPinShrines(
+/** Returns the catalogue shrines that are a group on their own, each with its number. */
+async function listLoneShrines(
   reader: QueryBuilder,
   groups: ShrineGroup[],
-): Promise<(PinShrine & { number: number })[]> {
-  const keys = groups.filter((group) => group.shrineCount === 1).map((group) => group.shrineKey);
-  const numbers = keys.filter((key) => typeof key === "number");
-  if (numbers.length === 0) return [];
-  const { number, id, name, nameEn, lat, lng } = shrines;
-  return reader
-    .select({ number, id, name, nameEn, lat, lng })
-    .from(shrines)
-    .where(inArray(number, buildList(numbers)));
-}
-
-function createClusterMarker(group: PlacedGroup, zoom: number): MapMarker {
-  const { status, shrineCount, shrineKey } = group;
-  const id = `cluster:${zoom}:${status}:${Math.round(group.mapX)}:${shrineKey}`;
-  return { kind: "cluster", id, status, shrineCount, ...projectFromMap(group) };
-}
-
-function createShrineMarker(group: PlacedGroup, shrine: PinShrine, language: Language): MapMarker {
-  const { lat, lng } = group.isDisplaced ? projectFromMap(group) : shrine;
-  const label = (language === "en" && shrine.nameEn) || shrine.name;
-  return { kind: "shrine", id: shrine.id, status: group.status, label, lat, lng };
+): Promise<[number, ShrineSummary][]> {
+  const numbers = groups
+    .filter((group) => group.shrineCount === 1 && typeof group.shrineKey === "number")
+    .map((group) => group.shrineKey);
+  const clauses = sql`from shrines where number in ${buildList(numbers)}`;
+  const rows = await selectSummaries<number>(reader, sql`number`, clauses);
+  return rows.map(({ value, shrine }) => [value, shrine]);
 }
 
 /** Returns the pins and clusters of the padded viewport; none overlaps another. */
@@ -67,14 +48,16 @@ export async function listMapMarkers(
   const catalogueGroups = await listCatalogueGroups(reader, grid, visitedFilter);
   const groups = arrangeGroups([...catalogueGroups, ...customGroups], grid);
 
-  const shrinesByKey = new Map<ShrineGroup["shrineKey"], PinShrine>([
-    ...(await listPinShrines(reader, groups)).map((shrine) => [shrine.number, shrine] as const),
+  const shrinesByKey = new Map<ShrineGroup["shrineKey"], ShrineSummary>([
+    ...(await listLoneShrines(reader, groups)),
     ...customShrines.map((shrine) => [shrine.id, shrine] as const),
   ]);
   return groups.flatMap((group) => {
     if (group.shrineCount > 1) return createClusterMarker(group, grid.zoom);
     // A catalogue swap between the statements can remove a shrine; the screen then reloads.
     const shrine = shrinesByKey.get(group.shrineKey);
-    return shrine ? createShrineMarker(group, shrine, language) : [];
+    if (!shrine) return [];
+    const pin = createShrineMarker(shrine, selectShrineTitle(shrine, language));
+    return group.isDisplaced ? { ...pin, ...projectFromMap(group) } : pin;
   });
 }

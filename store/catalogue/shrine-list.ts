@@ -18,8 +18,6 @@ import { buildFilterCondition } from "@/store/catalogue/shrine-conditions";
 import { listCustomSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
-export { findSearchHighlights } from "@/store/catalogue/search-highlights";
-
 const PAGE_SIZE = 50;
 
 async function listCustomMatches(

@@ -129,6 +129,14 @@ describe("a failed update keeps the old catalogue", () => {
     await expectFailure(fixture, "unreachable");
   });
 
+  it("when the download stalls", async () => {
+    const fixture = await createFixture();
+    jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
+    cleanUps.push(() => jest.useRealTimers());
+    fixture.state.sendCatalogue = () => jest.advanceTimersByTime(30_000);
+    await expectFailure(fixture, "unreachable");
+  });
+
   it("when the server answers 500", async () => {
     const fixture = await createFixture();
     fixture.state.sendCatalogue = (response) => response.sendStatus(500);

@@ -6,7 +6,7 @@ import { createPhoneViewport } from "@/bench/viewport";
 import type { Bounds, Coordinates } from "@/model/geo";
 import type { MapMarker } from "@/model/map";
 import { MARKER_POINTS } from "@/model/map-clusters";
-import { STREET_ZOOM } from "@/model/map-grid";
+import { UNCLUSTERED_ZOOM } from "@/model/map-grid";
 import { calculateMapDistance, convertToMapUnits, projectToMap } from "@/model/map-projection";
 import type { VisitedFilter } from "@/model/shrine";
 import { listMapMarkers } from "@/store/catalogue/map-markers";
@@ -77,9 +77,9 @@ describe("listMapMarkers", () => {
     const store = await createCatalogueStore(
       range(8).map((index) => ({ id: `${index}`, ...KYOTO })),
     );
-    const markers = await listMarkers(store, KYOTO, STREET_ZOOM);
+    const markers = await listMarkers(store, KYOTO, UNCLUSTERED_ZOOM);
     expect(markers.map((marker) => marker.kind)).toEqual(range(8).map(() => "shrine"));
-    expect(measureSmallestGap(markers, STREET_ZOOM)).toBeGreaterThanOrEqual(MARKER_POINTS);
+    expect(measureSmallestGap(markers, UNCLUSTERED_ZOOM)).toBeGreaterThanOrEqual(MARKER_POINTS);
   });
 
   it("maps a custom shrine", async () => {
@@ -117,7 +117,7 @@ describe("listMapMarkers", () => {
 
   describe("on a national catalogue", () => {
     const { shrines } = generateCatalogue(6000, createRandom(5));
-    const zooms = [4, 6, 7, 9, 11];
+    const zooms = [4.9, 6, 7.3, 9, 11];
     let store: Store;
 
     beforeAll(async () => {
