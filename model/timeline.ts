@@ -15,7 +15,7 @@ export function createNotesMatcher(text: string): (notes: string) => boolean {
   const words = foldCharacters(text).split(/\s+/).filter(Boolean);
   return (notes) => {
     const foldedNotes = foldCharacters(notes);
-    return words.every((word) => foldedNotes.includes(word));
+    return words.length > 0 && words.every((word) => foldedNotes.includes(word));
   };
 }
 

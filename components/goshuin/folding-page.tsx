@@ -1,19 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useReducedMotion,
-  type SharedValue,
-} from "react-native-reanimated";
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { SPACING } from "@/constants/theme";
 
 const FOLD_DEGREES = 30;
 
 /** In page widths: the viewer's distance, and the distance between folded pages' centres. */
-const PERSPECTIVE = 4.5;
-const FOLDED_PITCH = 0.94;
+const PERSPECTIVE = 2.5;
+const FOLDED_PITCH = 0.925;
 
 const NEIGHBOUR_OPACITY = 0.6;
 
@@ -30,9 +25,6 @@ type FoldingPageProps = {
 /** Takes a screen-wide slot of a paging list, and draws its page hinged to the neighbouring ones. */
 export function FoldingPage(props: FoldingPageProps): ReactElement {
   const { index, isCurrent, position, slotWidth, pageWidth, children } = props;
-  const isMotionReduced = useReducedMotion();
-  const foldDegrees = isMotionReduced ? 0 : FOLD_DEGREES;
-  const pitch = isMotionReduced ? pageWidth + SPACING.sm : pageWidth * FOLDED_PITCH;
 
   const foldStyle = useAnimatedStyle(() => {
     const offset = index - position.get();
@@ -41,15 +33,18 @@ export function FoldingPage(props: FoldingPageProps): ReactElement {
       opacity: 1 - Math.abs(fold) * (1 - NEIGHBOUR_OPACITY),
       // The translation comes first so that the perspective applies around the page's own centre.
       transform: [
-        { translateX: offset * (pitch - slotWidth) },
+        { translateX: offset * (pageWidth * FOLDED_PITCH - slotWidth) },
         { perspective: pageWidth * PERSPECTIVE },
-        { rotateY: `${-fold * foldDegrees}deg` },
+        { rotateY: `${-fold * FOLD_DEGREES}deg` },
       ],
     };
   });
 
   return (
-    <View aria-hidden={!isCurrent} style={[styles.slot, { width: slotWidth }]}>
+    <View
+      aria-hidden={!isCurrent}
+      style={[styles.slot, { width: slotWidth, pointerEvents: isCurrent ? "auto" : "none" }]}
+    >
       <Animated.View style={foldStyle}>{children}</Animated.View>
     </View>
   );

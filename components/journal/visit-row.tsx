@@ -63,11 +63,11 @@ export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps
         <View style={styles.facts}>
           <RatingStars rating={visit.rating} />
           <SyncFailureIcon syncState={visit.syncState} />
-          {visit.tags.map((tag) => (
-            <AppText key={tag} variant="caption" color="textSecondary">
-              {t(`tag.${tag}`)}
+          {visit.tags.length > 0 && (
+            <AppText variant="caption" color="textSecondary" style={styles.tags}>
+              {visit.tags.map((tag) => t(`tag.${tag}`)).join(" · ")}
             </AppText>
-          ))}
+          )}
         </View>
         {showsNotes && visit.notes !== "" && (
           <AppText variant="caption" numberOfLines={2}>
@@ -89,10 +89,18 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.xs,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.md,
   },
-  facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  cover: { width: "46%", justifyContent: "center" },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  tags: { flexShrink: 1 },
+  cover: { width: "44%", justifyContent: "center" },
   narrowCover: { width: "24%" },
   torii: { alignItems: "flex-end", paddingRight: "16%" },
 });

@@ -16,6 +16,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
+import { useGoshuinCount } from "@/hooks/journal/use-goshuin";
 import {
   useVisitsScreen,
   VISITS_VIEWS,
@@ -25,19 +26,21 @@ import { EMPTY_VISIT_FILTER } from "@/model/timeline";
 
 type StateProps = { state: VisitsScreenState };
 
-/** The header button that belongs to the selected view. */
-function ViewButton({ state }: StateProps): ReactElement | null {
+function SearchButton({ state }: StateProps): ReactElement {
   const { t } = useTranslation();
-  if (state.view === "journeys") return null;
-  if (state.view === "timeline") {
-    return (
-      <IconButton
-        icon={state.filter ? "close" : "magnify"}
-        label={t(state.filter ? "visits.search.close" : "visits.search.open")}
-        onPress={state.toggleSearch}
-      />
-    );
-  }
+  return (
+    <IconButton
+      icon={state.filter ? "close" : "magnify"}
+      label={t(state.filter ? "visits.search.close" : "visits.search.open")}
+      onPress={state.toggleSearch}
+    />
+  );
+}
+
+function GoshuinLayoutButton({ state }: StateProps): ReactElement | null {
+  const { t } = useTranslation();
+  const goshuinCount = useGoshuinCount();
+  if (!goshuinCount) return null;
   const otherLayout = state.goshuinLayout === "book" ? "grid" : "book";
   return (
     <IconButton
@@ -89,7 +92,8 @@ export function VisitsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t("tab.visits")}>
-        {state.hasVisitsQuery.data && <ViewButton state={state} />}
+        {state.hasVisitsQuery.data && state.view === "timeline" && <SearchButton state={state} />}
+        {state.view === "goshuin" && <GoshuinLayoutButton state={state} />}
         <IconButton
           icon="plus"
           label={t("visits.add")}

@@ -47,7 +47,7 @@ export function RangeMapCard({ range, hasRoute, onExpand }: RangeMapCardProps): 
   const colors = useColors();
   const query = useVisitedShrines(range, hasRoute);
   return (
-    <View style={[styles.card, { backgroundColor: colors.fill }]}>
+    <View style={[styles.card, { backgroundColor: colors.fill, borderColor: colors.separator }]}>
       <QueryView query={query}>
         {/* The key frames the map again when a shrine is added or removed. */}
         {(data) => <FixedMap key={data.shrines.length} {...data} />}
@@ -65,7 +65,12 @@ export function RangeMapCard({ range, hasRoute, onExpand }: RangeMapCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { height: 260, borderRadius: RADIUS.card, overflow: "hidden" },
+  card: {
+    height: 260,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+  },
   expandButton: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
   notice: {
     position: "absolute",

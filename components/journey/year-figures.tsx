@@ -1,19 +1,22 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
-import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { formatEraYears } from "@/model/japanese-era";
 import type { YearSummary } from "@/model/journey";
+
+/** The least window width, at the default text size, that fits the totals side by side. */
+const MIN_ONE_LINE_WIDTH = 375;
 
 type YearFiguresProps = { summary: YearSummary; accessory?: ReactNode };
 
 /** The year, in both calendars, over its four totals. */
 export function YearFigures({ summary, accessory }: YearFiguresProps): ReactElement {
   const { t } = useTranslation();
-  const isTextLarge = useIsTextLarge();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneLine = width / fontScale >= MIN_ONE_LINE_WIDTH;
   const { year, visitCount, newShrineCount, newPrefectureCodes, goshuinCount } = summary;
   const totals = [
     { value: visitCount, caption: t("year.visits", { count: visitCount }) },
@@ -39,7 +42,7 @@ export function YearFigures({ summary, accessory }: YearFiguresProps): ReactElem
       </View>
       <View style={styles.totals}>
         {totals.map(({ value, caption }) => (
-          <View key={caption} accessible style={isTextLarge && styles.halfWidth}>
+          <View key={caption} accessible style={!fitsOneLine && styles.halfWidth}>
             <AppText variant="title" isMincho>
               {value.toLocaleString("en")}
             </AppText>

@@ -8,9 +8,14 @@ import { selectShrineTitle } from "@/model/shrine-labels";
 import { extractGoshuinEntries, type GoshuinEntry } from "@/model/timeline";
 import { countGoshuinPhotos, getGoshuinVisitPage } from "@/store/journal/goshuin";
 
+/** Undefined until the count has loaded. */
+export function useGoshuinCount(): number | undefined {
+  return useStoreQuery(["goshuinCount"], countGoshuinPhotos).data;
+}
+
 export function useGoshuin(): PagedList<GoshuinEntry> & { totalCount: number } {
   const visitList = useVisitPages(["goshuinVisits"], getGoshuinVisitPage);
-  const { data: storedCount } = useStoreQuery(["goshuinCount"], countGoshuinPhotos);
+  const storedCount = useGoshuinCount();
   const entries = visitList.data && extractGoshuinEntries(visitList.data);
   return { ...visitList, data: entries, totalCount: storedCount ?? entries?.length ?? 0 };
 }

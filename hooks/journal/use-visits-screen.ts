@@ -29,8 +29,11 @@ export function useVisitsScreen(): VisitsScreenState {
   const [filter, setFilter] = useState<VisitFilter | null>(null);
   const [goshuinLayout, setGoshuinLayout] = useState<GoshuinLayout>("book");
 
-  // A filter left over from deleted visits would hide the next first visit.
-  if (hasVisitsQuery.data === false && filter) setFilter(null);
+  // A filter or view left over from deleted visits would hide the next first visit.
+  if (hasVisitsQuery.data === false && (filter || view !== "timeline")) {
+    setFilter(null);
+    setView("timeline");
+  }
 
   return {
     hasVisitsQuery,

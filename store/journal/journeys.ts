@@ -28,7 +28,7 @@ const JOURNEY_RANGES = sql`(
   group by run
 )`;
 
-async function completeJourney(reader: QueryBuilder, range: DateRange): Promise<Journey> {
+export async function completeJourney(reader: QueryBuilder, range: DateRange): Promise<Journey> {
   const prefectures = await reader.values<[code: number, shrineCount: number]>(sql`
     select prefecture_code, count(*) from ${buildVisitedShrines(buildRangeCondition(range))}
     group by prefecture_code order by min(first_visit_date), prefecture_code`);
