@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CropCanvas } from "@/components/photo/crop-canvas";
@@ -26,7 +25,6 @@ type CropModalProps = {
 export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const { state, dispatch, isApplying, failureCause, apply } = usePhotoCrop(photo, onFinish);
 
   function cancelCrop(): void {
@@ -38,7 +36,7 @@ export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
+      animationType="fade"
       aria-label={t("photo.crop.title")}
       onRequestClose={cancelCrop}
     >

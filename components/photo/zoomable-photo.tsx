@@ -29,6 +29,7 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactElement {
       maxScale={MAX_SCALE}
       panEnabled={isZoomed}
       onTap={onTap}
+      onPinchStart={() => onZoomChange(true)}
       onGestureEnd={() => onZoomChange((zoomRef.current?.getState().scale ?? 1) > MIN_ZOOMED_SCALE)}
     >
       <PhotoImage photo={photo} resolution="full" contentFit="contain" style={size} />

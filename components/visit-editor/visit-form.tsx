@@ -2,7 +2,6 @@ import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { CropModal } from "@/components/photo/crop-modal";
 import { Banner } from "@/components/ui/banner";
@@ -24,17 +23,14 @@ import type { EditorSession } from "@/store/editor-session";
 export function VisitForm({ session }: { session: EditorSession }): ReactElement {
   const { t } = useTranslation();
   const { isNew, shrine } = session.draft;
-  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [notesOffset, setNotesOffset] = useState(0);
-  const [isRestoreNoticeVisible, setIsRestoreNoticeVisible] = useState(
-    session.status === "restored" && hasChanges(session.draft),
-  );
+  const hasRestoredChanges = session.status === "restored" && hasChanges(session.draft);
 
   const editor = useVisitEditor(session, (errorLocation) => {
     Keyboard.dismiss();
     const y = errorLocation === "notes" ? notesOffset : 0;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    scrollRef.current?.scrollTo({ y, animated: false });
   });
   const { control, photoEditing } = editor;
 
@@ -57,13 +53,7 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
             message={t("visit.editor.saveFailed.message")}
           />
         )}
-        {isRestoreNoticeVisible && (
-          <Banner
-            icon="history"
-            title={t("visit.draft.restored")}
-            onDismiss={() => setIsRestoreNoticeVisible(false)}
-          />
-        )}
+        {hasRestoredChanges && <Banner icon="history" title={t("visit.draft.restored")} />}
         <CardGroup>
           <ShrineCaption shrine={shrine} isVisited={!isNew} />
           <DateField control={control} />

@@ -18,6 +18,7 @@ import { VisitCover, VisitPhotos } from "@/components/visit/visit-photos";
 import { VisitSummary } from "@/components/visit/visit-summary";
 import { useRuntime } from "@/hooks/runtime/runtime-context";
 import { useVisitDeletion } from "@/hooks/visit/use-visit-deletion";
+import { selectCoverPhoto } from "@/model/cover-photo";
 import type { VisitWithShrine } from "@/store/visit-with-shrine";
 
 export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
@@ -25,7 +26,7 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
   const router = useRouter();
   const { syncEngine } = useRuntime();
   const deletion = useVisitDeletion(visit.id, visit.photos.length);
-  const [coverPhoto] = visit.photos;
+  const coverPhoto = selectCoverPhoto(visit.photos);
 
   function openEditor(): void {
     router.push({ pathname: "/visit-editor", params: { visitId: visit.id } });
@@ -68,8 +69,8 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
             </Card>
           </Section>
         )}
-        {visit.photos.length > 1 && <VisitPhotos visit={visit} />}
-        {visit.notes === "" && !coverPhoto && (
+        {visit.photos.some((photo) => photo !== coverPhoto) && <VisitPhotos visit={visit} />}
+        {visit.notes === "" && visit.photos.length === 0 && (
           <Button
             variant="tinted"
             icon="pencil-outline"

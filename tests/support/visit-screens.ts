@@ -69,7 +69,7 @@ export async function addPhotos(app: App, images: PickedImage[], expectedCount =
   app.picker.pickedImages.push(...images);
   await pressButton("Gallery");
   await screen.findByText(`${expectedCount} / 20`);
-  await waitFor(() => expect(screen.queryByRole("progressbar")).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("progressbar")).not.toBeOnTheScreen());
 }
 
 export async function selectPhotoAction(photoLabel: string | RegExp, action: string) {
