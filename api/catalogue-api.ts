@@ -1,5 +1,6 @@
 import type { AxiosInstance, AxiosRequestConfig } from "axios";
 import { debounce } from "es-toolkit";
+import type { z } from "zod";
 
 import type { components } from "@/api/schema";
 import type { Catalogue, CatalogueShrine, CatalogueVersion } from "@/model/catalogue";
@@ -10,10 +11,14 @@ import {
   catalogueVersionSchema,
 } from "@/model/catalogue-schema";
 
-/** Fails the type check when a body that the server may send no longer fits `Model`. */
-type Accepting<Model, _Body extends Model> = Model;
-type CatalogueReply = Accepting<Catalogue, components["schemas"]["Catalogue"]>;
-type VersionReply = Accepting<CatalogueVersion, components["schemas"]["CatalogueVersion"]>;
+type Schemas = components["schemas"];
+
+// `satisfies` ties the inputs to the generated types, so a change on the server fails the type check.
+const versionSchema = catalogueVersionSchema satisfies z.ZodType<
+  CatalogueVersion,
+  Schemas["CatalogueVersion"]
+>;
+const shrineSchema = catalogueShrineSchema satisfies z.ZodType<CatalogueShrine, Schemas["Shrine"]>;
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** A slow download may take long, but fails when no byte arrives for `STALL_TIMEOUT_MS`. */
@@ -46,7 +51,7 @@ export async function parseCatalogue(json: unknown): Promise<Catalogue> {
   const envelope = catalogueEnvelopeSchema.parse(json);
   const shrinesById = new Map<string, CatalogueShrine>();
   await forEachBatch(envelope.shrines, VALIDATION_BATCH_SIZE, (batch) => {
-    for (const shrine of batch.map((entry) => catalogueShrineSchema.parse(entry))) {
+    for (const shrine of batch.map((entry) => shrineSchema.parse(entry))) {
       if (shrinesById.has(shrine.id)) throw new Error(`Shrine id "${shrine.id}" is duplicated.`);
       shrinesById.set(shrine.id, shrine);
     }
@@ -54,9 +59,9 @@ export async function parseCatalogue(json: unknown): Promise<Catalogue> {
   return { ...envelope, shrines: [...shrinesById.values()] };
 }
 
-export function fetchCatalogueVersion(http: AxiosInstance): Promise<VersionReply> {
+export function fetchCatalogueVersion(http: AxiosInstance): Promise<CatalogueVersion> {
   return fetchDocument(http, { url: "/catalogue/version", timeout: REQUEST_TIMEOUT_MS }, (json) =>
-    catalogueVersionSchema.parse(json),
+    versionSchema.parse(json),
   );
 }
 
@@ -69,7 +74,7 @@ async function fetchCatalogueLength(http: AxiosInstance): Promise<number> {
 export async function downloadCatalogue(
   http: AxiosInstance,
   onProgress: (fraction: number) => void,
-): Promise<CatalogueReply> {
+): Promise<Catalogue> {
   const byteCount = await fetchCatalogueLength(http);
   const controller = new AbortController();
   const restartStallTimer = debounce(() => controller.abort(), STALL_TIMEOUT_MS);

@@ -89,8 +89,7 @@ export function createLooseInterpretations(text: string): SearchToken[][] {
   const words = typedWords.map(removeShrineType).filter((word) => word !== "");
   const [firstWord] = words;
   if (firstWord === undefined || words.length > MAX_WORD_COUNT) return [];
-  // Only the last of several words may be half typed.
-  if (![firstWord, ...words.slice(1, -1)].every(isLongEnough)) return [];
+  if (!isLongEnough(firstWord)) return [];
   if (words.length > 1) return [words.map(createToken)];
 
   const spellings = [firstWord, ...completeLastKana(firstWord)].map((word) => [word]);
