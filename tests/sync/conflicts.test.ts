@@ -164,6 +164,18 @@ describe("photos", () => {
     expect(await deviceA.listVisits()).toEqual(await deviceB.listVisits());
   });
 
+  test("an offline photo deletion beats a later reordering that is pushed first", async () => {
+    const { deviceA, deviceB, id, photos } = await fixture.shareVisit(2);
+    deviceA.setOnline(false);
+    await editVisit(deviceA.store, id, {}, [photos[0]!.id]);
+    deviceB.clock.offsetMs = HOUR_MS;
+    await editVisit(deviceB.store, id, { photos: [...photos].reverse() });
+
+    await syncInOrder(deviceB, deviceA, deviceB);
+
+    expect(await listPhotoIds(deviceB.store, id)).toEqual([photos[1]!.id]);
+  });
+
   test("the order and the goshuin mark reach the other device", async () => {
     const { deviceA, deviceB, id, photos } = await fixture.shareVisit(2);
     await editVisit(deviceA.store, id, { photos: [...photos].reverse() });
