@@ -24,6 +24,11 @@ const FILLER_WORD =
 const FULL_SIZE_KANA = "あいうえおつやゆよ";
 const SMALL_KANA = "ぁぃぅぇぉっゃゅょ";
 
+/** Shortens 東京都, which would otherwise be found by 京都. */
+function shortenTokyo(text: string): string {
+  return text.replace("東京都", "東京");
+}
+
 /** Returns a shrine's prefecture, municipality and address as terms, in both scripts. */
 export function createAreaTerms(
   shrine: CatalogueShrine,
@@ -33,7 +38,7 @@ export function createAreaTerms(
   const names = [prefecture?.nameEn, shrine.municipalityEn, shrine.addressEn].flatMap(
     (name) => name?.split(/[\s,]+/) ?? [],
   );
-  const address = unifyParticles(normalizeSearchText(shrine.address));
+  const address = unifyParticles(normalizeSearchText(shortenTokyo(shrine.address)));
   return joinSearchTerms([address, ...[shrine.municipality, ...names].flatMap(createTerms)]);
 }
 
@@ -83,7 +88,7 @@ function completeLastKana(text: string): string[] {
  */
 export function createLooseInterpretations(text: string): SearchToken[][] {
   if (text.trim().length > MAX_SEARCH_LENGTH) return [];
-  const typedWords = splitWords(text)
+  const typedWords = splitWords(shortenTokyo(text))
     .filter((word) => !FILLER_WORD.test(word))
     .map(normalizeSearchText);
   const words = typedWords.map(removeShrineType).filter((word) => word !== "");

@@ -46,7 +46,7 @@ function removeShrineSuffix(words: string[]): string[] {
     const hasQualifier = nameWords.length > 1 && /^(grand|shinto)$/.test(nameWords.at(-1) ?? "");
     return hasQualifier ? nameWords.slice(0, -1) : nameWords;
   }
-  return /^grand?$/.test(lastWord) ? words.slice(0, -1) : words;
+  return /^gr(a(nd?)?)?$/.test(lastWord) ? words.slice(0, -1) : words;
 }
 
 /**

@@ -50,11 +50,14 @@ const SHRINES = [
     alternativeReadings: ["せんげんじんじゃ"],
   }),
   defineShrine("usa", "宇佐神宮/うさじんぐう/Usa Jingu", { prominence: 75 }),
-  defineShrine("asakusa", "浅草神社/あさくさじんじゃ/Asakusa Jinja", { prominence: 85 }),
+  defineShrine("asakusa", "浅草神社/あさくさじんじゃ/Asakusa Jinja", {
+    prominence: 85,
+    address: "東京都台東区",
+  }),
   defineShrine("percent", "100%_神社/ひゃくじんじゃ/Hyaku Jinja"),
   defineShrine("astral", "𡈽𠀋神社/つちじんじゃ/Tsuchi Jinja"),
   { id: "uji", municipality: "宇治市", municipalityEn: "Uji", address: "京都府宇治市木幡" },
-  defineShrine("wakamiya", "若宮社/わかみやしゃ/Wakamiya Sha", { aliases: ["八幡さん"] }),
+  defineShrine("wakamiya", "若宮社/わかみやしゃ/Wakamiya Sha", { aliases: ["八幡神社"] }),
   ...range(60).map((index) => ({ id: `hachiman-${index}` })),
 ];
 
@@ -154,6 +157,15 @@ describe("suggestions", () => {
     ]);
   });
 
+  it("puts an alias match after the first page of a long list that has no best known", async () => {
+    const sections = await searchSections(store, { text: "八幡神社" });
+    expect(sections.map(({ kind, rows }) => [kind, rows.length])).toEqual([
+      ["results", 50],
+      ["suggestions", 1],
+      ["results", 11],
+    ]);
+  });
+
   it.each(["せんげん", "sengen"])("offers an alternative reading for %s", async (text) => {
     expect(await searchSections(store, { text })).toMatchObject([
       {
@@ -184,6 +196,13 @@ describe("suggestions", () => {
     "つるがおかはちまんく",
   ])("reinterprets %s, which matches nothing as a whole", async (text) => {
     expect(await listSectionIds(text)).toEqual([["suggestions", "tsurugaoka"]]);
+  });
+
+  it.each([
+    ["東京都 浅草", [["suggestions", "asakusa"]]],
+    ["京都 浅草", []],
+  ])("tells Tokyo from Kyoto in %s", async (text, expectedSections) => {
+    expect(await listSectionIds(text)).toEqual(expectedSections);
   });
 
   it("does not suggest by area alone", async () => {
