@@ -48,7 +48,7 @@ export function GoshuinBook({
   );
 
   function turnAndAnnounce(index: number): void {
-    turnTo(index);
+    void turnTo(index);
     const entry = entries[index];
     if (entry) AccessibilityInfo.announceForAccessibility(formatLabel(entry, index));
   }

@@ -1,9 +1,8 @@
 import { useRef, useState, type RefObject } from "react";
-import type { FlatList } from "react-native";
+import { AccessibilityInfo, type FlatList } from "react-native";
 import {
   useAnimatedReaction,
   useAnimatedScrollHandler,
-  useReducedMotion,
   useSharedValue,
   type ScrollHandlerProcessed,
   type SharedValue,
@@ -16,14 +15,13 @@ type BookPaging = {
   position: SharedValue<number>;
   currentIndex: number;
   handleScroll: ScrollHandlerProcessed;
-  turnTo(index: number): void;
+  turnTo(index: number): Promise<void>;
 };
 
 /** Follows a horizontal list of `pageCount` pages, each `slotWidth` wide. */
 export function useBookPaging(pageCount: number, slotWidth: number): BookPaging {
   const listRef = useRef<FlatList>(null);
   const position = useSharedValue(0);
-  const isMotionReduced = useReducedMotion();
   const [nearestIndex, setNearestIndex] = useState(0);
 
   const handleScroll = useAnimatedScrollHandler((event) => {
@@ -44,9 +42,10 @@ export function useBookPaging(pageCount: number, slotWidth: number): BookPaging 
     position,
     currentIndex: clampIndex(nearestIndex),
     handleScroll,
-    turnTo(requestedIndex) {
+    async turnTo(requestedIndex) {
       const index = clampIndex(requestedIndex);
       setNearestIndex(index);
+      const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
       listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
     },
   };
