@@ -1,7 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 /** Packages that publish only ES modules, which Jest has to transform. */
-const ESM_PACKAGES = ["@svg-maps", "p-limit", "yocto-queue"].join("|");
+const ESM_PACKAGES = ["@svg-maps", "image-dimensions", "p-limit", "yocto-queue"].join("|");
 
 const sharedConfig = {
   // Node has no XMLHttpRequest, so tests reach their servers through axios's Node build.

@@ -1,0 +1,1 @@
+export { ExportImportScreen as default } from "@/components/archive/export-import-screen";

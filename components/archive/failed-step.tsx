@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StepHeading } from "@/components/archive/step-heading";
+import { Button } from "@/components/ui/button";
+import { CardGroup } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { ScrollContent } from "@/components/ui/screen";
+import { describeFailure } from "@/hooks/archive/describe-failure";
+
+type FailedStepProps = {
+  error: unknown;
+  /** Absent after a failed export. */
+  onChooseFile?(): void;
+  onDone(): void;
+};
+
+export function FailedStep({ error, onChooseFile, onDone }: FailedStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, message, location } = describeFailure(t, error);
+  return (
+    <ScrollContent>
+      <StepHeading icon="alert-circle-outline" title={title} message={message} />
+      <CardGroup>
+        {location && (
+          <ListRow icon="magnify" label={t("archive.error.location")} description={location} />
+        )}
+        <ListRow icon="shield-check-outline" label={t("archive.error.unchanged")} />
+      </CardGroup>
+      {onChooseFile && <Button label={t("archive.error.chooseFile")} onPress={onChooseFile} />}
+      <Button variant="secondary" label={t("common.close")} onPress={onDone} />
+    </ScrollContent>
+  );
+}

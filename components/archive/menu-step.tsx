@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OmittedPhotosBanner } from "@/components/archive/omitted-photos-banner";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card, CardGroup } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { QueryView } from "@/components/ui/query-view";
+import { ScrollContent } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import type { ExportFormat } from "@/hooks/archive/archive-jobs";
+import { type ExportCounts, useExportCounts } from "@/hooks/archive/use-export-counts";
+import { describeCounts } from "@/hooks/settings/describe-counts";
+
+type MenuStepProps = { onExport(format: ExportFormat): void; onImport(): void };
+
+function Menu({
+  counts,
+  onExport,
+  onImport,
+}: MenuStepProps & { counts: ExportCounts }): ReactElement {
+  const { t } = useTranslation();
+  if (counts.visitCount + counts.savedShrineCount + counts.customShrineCount === 0) {
+    return (
+      <EmptyState title={t("archive.empty.title")} message={t("archive.empty.message")}>
+        <Button icon="tray-arrow-down" label={t("archive.import.action")} onPress={onImport} />
+      </EmptyState>
+    );
+  }
+  return (
+    <ScrollContent>
+      <Section title={t("archive.export.heading")}>
+        <Card>
+          <AppText variant="headline">{describeCounts(t, counts)}</AppText>
+          <AppText color="textSecondary">{t("archive.export.description")}</AppText>
+          <Button
+            icon="export-variant"
+            label={t("archive.export.action")}
+            onPress={() => onExport("archive")}
+          />
+        </Card>
+      </Section>
+      <OmittedPhotosBanner count={counts.omittedPhotoCount} />
+      <Section title={t("archive.import.heading")}>
+        <CardGroup>
+          <ListRow
+            icon="tray-arrow-down"
+            label={t("archive.import.action")}
+            description={t("archive.import.description")}
+            onPress={onImport}
+          />
+        </CardGroup>
+      </Section>
+      {counts.visitCount > 0 && (
+        <Section title={t("archive.other.heading")}>
+          <CardGroup>
+            <ListRow
+              icon="table-large"
+              label={t("archive.other.csv")}
+              description={t("archive.other.csv.description")}
+              onPress={() => onExport("csv")}
+            />
+            <ListRow
+              icon="map-marker-multiple-outline"
+              label={t("archive.other.geoJson")}
+              description={t("archive.other.geoJson.description")}
+              onPress={() => onExport("geoJson")}
+            />
+          </CardGroup>
+        </Section>
+      )}
+    </ScrollContent>
+  );
+}
+
+export function MenuStep(props: MenuStepProps): ReactElement {
+  const query = useExportCounts();
+  return <QueryView query={query}>{(counts) => <Menu {...props} counts={counts} />}</QueryView>;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CardGroup } from "@/components/ui/card";
+import type { IconName } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import {
+  IMPORT_OUTCOMES,
+  type ImportSummary,
+  RECORD_KINDS,
+  type RecordKind,
+} from "@/model/archive/import-summary";
+
+const ICONS: Record<RecordKind, IconName> = {
+  visits: "book-open-blank-variant-outline",
+  photos: "image-outline",
+  savedShrines: "bookmark-outline",
+  customShrines: "map-marker-plus-outline",
+};
+
+/** One row for each kind of record that the archive holds. */
+export function SummaryCard({ summary }: { summary: ImportSummary }): ReactElement {
+  const { t } = useTranslation();
+
+  function describeOutcomes(kind: RecordKind): string {
+    return IMPORT_OUTCOMES.flatMap((outcome) => {
+      const count = summary[kind][outcome];
+      return count ? t(`archive.outcome.${outcome}`, { count }) : [];
+    }).join(" · ");
+  }
+
+  return (
+    <CardGroup>
+      {RECORD_KINDS.filter(describeOutcomes).map((kind) => (
+        <ListRow
+          key={kind}
+          icon={ICONS[kind]}
+          label={t(`archive.kind.${kind}`)}
+          description={describeOutcomes(kind)}
+        />
+      ))}
+    </CardGroup>
+  );
+}
