@@ -134,11 +134,17 @@ const hermesConfig = {
 const COLOR_PATTERN = "/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i";
 const COLOR_MESSAGE = "Take colours from constants/theme.ts.";
 
-const colorConfig = {
+// On a phone, text outside a Text element is an error; in the preview it only logs a warning.
+const RAW_TEXT_PARENT = ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])";
+const RAW_TEXT =
+  ':matches(JSXText[value=/^[^\\n]+$|\\S/], JSXExpressionContainer[expression.raw=/^"/])';
+
+const viewConfig = {
   files: ["{app,components}/**"],
   rules: {
     "no-restricted-syntax": [
       "error",
+      { selector: `${RAW_TEXT_PARENT} > ${RAW_TEXT}`, message: "Put text inside AppText." },
       { selector: `Literal[value=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
       { selector: `TemplateElement[value.raw=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
       {
@@ -189,5 +195,5 @@ module.exports = defineConfig([
   },
   importDirectionConfigs,
   hermesConfig,
-  colorConfig,
+  viewConfig,
 ]);

@@ -17,7 +17,6 @@ export function RootStack(): ReactElement {
   useDraftRecovery();
   return (
     <>
-      {" "}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {MODAL_ROUTES.map((name) => (

@@ -23,6 +23,7 @@ const SOURCE_GROUPS = [
         name: "Geolonia japanese-addresses",
         url: "https://github.com/geolonia/japanese-addresses",
       },
+      { id: "kanjidic", name: "KANJIDIC", url: "https://www.edrdg.org/edrdg/licence.html" },
       { id: "catalogue", name: "Yashiro", url: "https://opendatacommons.org/licenses/odbl/1-0/" },
     ],
   },
