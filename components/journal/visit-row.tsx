@@ -74,7 +74,11 @@ export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps
             {visit.notes}
           </AppText>
         )}
-        <OriginBadge origin={shrine.origin} />
+        {shrine.origin !== "catalogue" && (
+          <View style={styles.badge}>
+            <OriginBadge origin={shrine.origin} />
+          </View>
+        )}
       </View>
       <FadingCover photo={selectCoverPhoto(visit.photos)} />
     </Touchable>
@@ -85,7 +89,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 112, flexDirection: "row" },
   texts: {
     flex: 1,
-    alignItems: "flex-start",
     justifyContent: "center",
     gap: SPACING.xs,
     paddingLeft: SPACING.lg,
@@ -99,6 +102,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: 2,
   },
+  badge: { alignItems: "flex-start" },
   tags: { flexShrink: 1 },
   cover: { width: "44%", justifyContent: "center" },
   narrowCover: { width: "24%" },

@@ -13,6 +13,8 @@ import { useShrinesMap } from "@/hooks/map/use-shrines-map";
 import { useColors } from "@/hooks/use-theme";
 import type { DateRange } from "@/model/date-range";
 
+const MAP_HEIGHT = 260;
+
 /** Room for the pins and labels at the edge of the camera's bounds. */
 const CARD_INSETS = { top: 32, right: 64, bottom: 44, left: 64 };
 
@@ -29,7 +31,9 @@ function FixedMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const { mapProps, problem } = useShrinesMap(shrines);
   return (
     <>
-      <AppMap {...mapProps} isInteractive={false} route={route} contentInsets={CARD_INSETS} />
+      <View style={styles.map}>
+        <AppMap {...mapProps} isInteractive={false} route={route} contentInsets={CARD_INSETS} />
+      </View>
       {problem && (
         <View style={styles.notice}>
           <Badge tone="neutral" icon="cloud-off-outline" label={t(`map.${problem}.title`)} />
@@ -66,17 +70,12 @@ export function RangeMapCard({ range, hasRoute, onExpand }: RangeMapCardProps): 
 
 const styles = StyleSheet.create({
   card: {
-    height: 260,
+    minHeight: MAP_HEIGHT,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.card,
     overflow: "hidden",
   },
   expandButton: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
-  notice: {
-    position: "absolute",
-    top: SPACING.sm,
-    left: SPACING.sm,
-    right: CARD_INSETS.right,
-    alignItems: "flex-start",
-  },
+  map: { height: MAP_HEIGHT },
+  notice: { alignItems: "center", padding: SPACING.sm },
 });

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
-  halfWidth: { width: "47%" },
+  halfWidth: { minWidth: "47%", maxWidth: "100%" },
 });
