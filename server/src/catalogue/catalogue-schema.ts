@@ -67,7 +67,7 @@ export const shrineSchema = z
   })
   .meta({ id: "Shrine" });
 
-export const prefectureSchema = z
+const prefectureSchema = z
   .object({
     code: prefectureCodeSchema,
     nameEn: z.string(),
@@ -77,7 +77,7 @@ export const prefectureSchema = z
   })
   .meta({ id: "Prefecture" });
 
-export const regionSchema = z
+const regionSchema = z
   .object({ id: regionIdSchema, nameEn: z.string(), nameJa: z.string(), order: z.int() })
   .meta({ id: "Region" });
 
@@ -100,9 +100,7 @@ export const collectionSchema = bilingualEntrySchema
   .extend({ id: z.string(), shrineIds: z.array(z.string()).min(1) })
   .meta({ id: "Collection" });
 
-export const redirectSchema = z
-  .object({ fromId: z.string(), toId: z.string() })
-  .meta({ id: "Redirect" });
+const redirectSchema = z.object({ fromId: z.string(), toId: z.string() }).meta({ id: "Redirect" });
 
 export const catalogueSchema = catalogueVersionSchema
   .extend({

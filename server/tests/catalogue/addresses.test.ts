@@ -43,7 +43,7 @@ it("names both the ward and its city in English", () => {
 });
 
 it("uses a source's address, even when another municipality's town is nearer", () => {
-  const address = "〒600-0000 京都府山川市本町2丁目 11-3";
+  const address = "〒600-0000 京都府山川市本町2丁目 11−3";
   expect(buildShrine(createRecord("osm-n1", "八幡神社", -2000, { address }))).toMatchObject({
     address: "京都府山川市本町2丁目11-3",
     addressEn: "Honmachi, Yamakawa",

@@ -43,6 +43,10 @@ describe("fields", () => {
     ["1874-05-12", 1874],
     ["0949-01-01T00:00:00Z", 949],
     ["-0003-01-01T00:00:00Z", -4],
+    ["1874/5/12", 1874],
+    ["12.05.1874", 1874],
+    ["１８７４年５月", 1874],
+    ["~1600", undefined],
     ["C9", undefined],
     ["http://www.wikidata.org/.well-known/genid/1234", undefined],
   ])("reads the year of %s as %s", (text, expectedYear) => {
@@ -102,9 +106,19 @@ describe("the town list", () => {
   });
 
   it("names the line and the value of an invalid number", () => {
-    expect(() => parseTowns(`${createTownsCsv()}1,山川市,,,森,,,"35,1",135\n`)).toThrow(
+    expect(() => parseTowns(`${createTownsCsv()}1,山川市,,YAMAKAWA SHI,森,,,"35,1",135\n`)).toThrow(
       'line 49 has 緯度 "35,1"',
     );
+  });
+
+  it("refuses a town whose municipality has no romanized name", () => {
+    expect(() => parseTowns(`${createTownsCsv()}1,山川市,,,森,,,35,135\n`)).toThrow(
+      "line 49 has no 市区町村名ローマ字",
+    );
+  });
+
+  it("reads mixed line endings", () => {
+    expect(parseTowns(createTownsCsv().replace("\n", "\r\n"))).toHaveLength(47);
   });
 
   it("names a missing column", () => {

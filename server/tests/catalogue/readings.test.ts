@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { evaluateReadings } from "../../src/catalogue/import/evaluate-readings.js";
+import { searchReadings } from "../../src/catalogue/readings/beam-search.js";
 import { parseKnownReading } from "../../src/catalogue/readings/known-reading.js";
 import { romanizeName } from "../../src/catalogue/readings/romanize-name.js";
 import { loadTokenizer } from "../../src/catalogue/readings/tokenizer.js";
@@ -70,6 +71,18 @@ describe("derived readings", () => {
     );
   });
 
+  it("lets the next character decide an unlikely reading of 神", () => {
+    const scoreTokens = ([, lastToken], character) =>
+      ({
+        神: [
+          { token: "神じん", kana: "じん", score: 0 },
+          { token: "神しん", kana: "しん", score: -10 },
+        ],
+        明: [{ token: "明めい", kana: "めい", score: lastToken === "神しん" ? 0 : -15 }],
+      })[character] ?? [{ token: character, kana: "", score: 0 }];
+    expect(searchReadings("神明", scoreTokens)).toEqual(["しんめい"]);
+  });
+
   it("follows a romanized name and restores its long vowel", () => {
     const record = createRecord("osm-n1", "神戸神社", 0, { otherLabels: ["Godo Shrine"] });
     const [shrine] = buildFromRecords([record], { towns }).shrines;
@@ -89,6 +102,8 @@ describe("romanizeName", () => {
     ["大野稲荷大明神", "おおのいなりだいみょうじん", "Ono Inari Daimyojin"],
     ["井上神社", "いのうえじんじゃ", "Inoue Jinja"],
     ["若宮神社", "わかみやじんじゃ", "Wakamiya Jinja"],
+    ["第六天神社", "だいろくてんじんじゃ", "Dairokuten Jinja"],
+    ["橋本太神宮", "はしもとだいじんぐう", "Hashimoto Daijingu"],
     ["氷川社", "ひかわしゃ", "Hikawasha"],
     ["水神社", "すいじんしゃ", "Suijinsha"],
     ["しょうぶ神社", "しょうぶじんじゃ", "Shobu Jinja"],

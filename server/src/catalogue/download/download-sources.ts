@@ -5,7 +5,7 @@ import { OperatorError } from "../../operator-error.js";
 import { fetchSource, type FetchOptions } from "./fetch-source.js";
 import { listSourceRequests, type ServiceUrls, type SourceRequest } from "./source-requests.js";
 
-export type DownloadOptions = FetchOptions & { outputDirectory: string; urls: ServiceUrls };
+type DownloadOptions = FetchOptions & { outputDirectory: string; urls: ServiceUrls };
 
 const REQUEST_INTERVAL_MS = 2000;
 

@@ -15,7 +15,7 @@ export type IdHistory = Pick<Catalogue, "redirects"> & {
   shrineIdsBySourceId: Map<string, string>;
 };
 
-export type IdAssignment<Request> = Pick<IdHistory, "redirects" | "shrineIdsBySourceId"> & {
+type IdAssignment<Request> = Pick<IdHistory, "redirects" | "shrineIdsBySourceId"> & {
   shrineIds: Map<Request, string>;
 };
 

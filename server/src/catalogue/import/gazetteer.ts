@@ -45,7 +45,10 @@ function listMunicipalityNames(town: Town): string[] {
 
 /** Returns what follows the municipality in a source's address, if it names a town. */
 function getLocalAddress(address: string, town: Town): string | undefined {
-  const [, localAddress] = address.replaceAll(" ", "").split(removeCounty(town));
+  const [, localAddress] = address
+    .replaceAll(" ", "")
+    .replace(/(?<=\d)[−‐―ー/](?=\d)/g, "-")
+    .split(removeCounty(town));
   return /^\p{Script=Han}|^[ぁ-ヶ]/u.test(localAddress ?? "") && !/[A-Za-z?]/.test(address)
     ? localAddress
     : undefined;

@@ -19,7 +19,7 @@ import {
 import { assignIds } from "./assign-ids.js";
 import { buildShrines, type BuildResult } from "./build-shrines.js";
 
-export type ImportOptions = {
+type ImportOptions = {
   sourceDirectory: string;
   isShrinkAllowed: boolean;
   curated: CuratedData;
@@ -27,7 +27,7 @@ export type ImportOptions = {
   reportProgress: (message: string) => void;
 };
 
-export type ImportResult = {
+type ImportResult = {
   catalogue: Catalogue;
   isNewVersion: boolean;
   featuredWarnings: string[];

@@ -4,7 +4,7 @@ import { areStemsSimilar, compareRecords, countNames, type RecordGroup } from ".
 import { listRecordNames, type NamedRecord } from "./name-records.js";
 import { calculateDistanceMetres, SpatialIndex } from "./spatial-index.js";
 
-export type FeaturedMatches = {
+type FeaturedMatches = {
   recordsByFeatured: Map<FeaturedShrine, NamedRecord[]>;
   unmatchedGroups: RecordGroup[];
 };

@@ -20,6 +20,9 @@ const GENERIC_NAME =
 const OTHER_NAME =
   /(寺|会社|古墳|[陵墓廟碑像跡址趾]|跡地|[旧古]社地|廟所|旅所|遥拝[所殿]|駐車場|参道|入口|観音堂?|観世音|地蔵[尊堂]?|菩薩|如来|不動[尊堂]?|明王|道場|[本支]部)$|^廃|^..十社$|^旧.*地$|合祀/;
 
+/** A deity after the designation is a note: 住吉神社底筒男命. */
+const NAME_WITH_DEITY = /神社.+[命尊]$/;
+
 const SHRINE_ENDING =
   /([社宮神命尊祠戎様]|権現堂?|稲荷[山堂閣]?|八幡|神明|山王|天[王皇]|王子|[竜神]王|弁[財才]?天[女堂]?|大六天|尊天|金[比毘]羅|恵比[寿須]|鎮守|御岳|拝所|合殿|いなり|えびす|じんじゃ|さま|さん)$/;
 
@@ -32,8 +35,7 @@ export function isShrineName(name: string): boolean {
   const foldedName = foldVariants(name);
   return (
     [SHRINE_ENDING, BRANCH_NAME, LATIN_SHRINE_ENDING].some((pattern) => pattern.test(foldedName)) &&
-    !GENERIC_NAME.test(foldedName) &&
-    !OTHER_NAME.test(foldedName)
+    ![GENERIC_NAME, OTHER_NAME, NAME_WITH_DEITY].some((pattern) => pattern.test(foldedName))
   );
 }
 

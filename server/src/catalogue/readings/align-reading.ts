@@ -11,9 +11,13 @@ const IRREGULAR_READING_COST = 4;
 const SILENT_CHARACTER_COST = 7;
 const NON_INITIAL_KANA = /^[ゃゅょっんー]/;
 
-/** Returns the characters that readings are learned by: standard forms, with 々 written out. */
+/** Returns the characters that readings are learned by: standard forms (大神宮 for 太神宮), with 々 written out. */
 export function splitCharacters(name: string): string[] {
-  return [...foldVariants(name).replace(/(.)々/gu, "$1$1")];
+  return [
+    ...foldVariants(name)
+      .replace(/(.)々/gu, "$1$1")
+      .replace(/太(?=神[宮社])/, "大"),
+  ];
 }
 
 function getUnitCost({ character, reading }: ReadingUnit): number {

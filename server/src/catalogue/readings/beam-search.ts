@@ -5,7 +5,7 @@ import { getPronunciationKey } from "./romanize-name.js";
 export type ScoredToken = { token: string; kana: string; score: number };
 
 /** Returns the tokens that `character` can be after `history`, scored by log probability. */
-export type ScoreTokens = (history: History, character: string) => ScoredToken[];
+type ScoreTokens = (history: History, character: string) => ScoredToken[];
 
 type Hypothesis = { history: History; reading: string; score: number };
 
@@ -35,23 +35,33 @@ export function searchReadings(
 ): string[] {
   const expectedKey = approximateReading && getPronunciationKey(approximateReading);
 
-  function extendHypothesis(hypothesis: Hypothesis, character: string): Hypothesis[] {
+  function extendHypothesis(
+    hypothesis: Hypothesis,
+    character: string,
+    scoreMargin: number,
+  ): Hypothesis[] {
     const { history, reading } = hypothesis;
     const tokens = scoreTokens(history, character).filter(
       ({ kana }) => !expectedKey || expectedKey.startsWith(getPronunciationKey(reading + kana)),
     );
-    return selectBest(tokens, BEAM_SCORE_MARGIN).map(({ token, kana, score }) => ({
+    return selectBest(tokens, scoreMargin).map(({ token, kana, score }) => ({
       history: token === END_TOKEN ? INITIAL_HISTORY : [history[1], token],
       reading: reading + kana,
       score: hypothesis.score + score,
     }));
   }
 
-  let beam: Hypothesis[] = [{ history: INITIAL_HISTORY, reading: "", score: 0 }];
   // The models know single names, so each name in 八幡神社稲荷神社 ends by itself.
-  for (const character of text.replace(/・|(?<=神社)(?=[^・])|$/g, END_TOKEN)) {
-    const hypotheses = beam.flatMap((hypothesis) => extendHypothesis(hypothesis, character));
-    beam = selectBest(hypotheses, BEAM_SCORE_MARGIN).slice(0, BEAM_WIDTH);
+  const characters = [...text.replace(/・|(?<=神社)(?=[^・])|$/g, END_TOKEN)];
+  let beam: Hypothesis[] = [{ history: INITIAL_HISTORY, reading: "", score: 0 }];
+  for (const [index, character] of characters.entries()) {
+    // 神 is so often the じん of 神社 that pruning at it would lose 神明 and 神戸.
+    const isPruned = character !== "神" || /[社神]/.test(characters[index + 1] ?? "");
+    const scoreMargin = isPruned ? BEAM_SCORE_MARGIN : Infinity;
+    const hypotheses = beam.flatMap((hypothesis) =>
+      extendHypothesis(hypothesis, character, scoreMargin),
+    );
+    beam = isPruned ? selectBest(hypotheses, scoreMargin).slice(0, BEAM_WIDTH) : hypotheses;
   }
   const readings = selectBest(beam, ALTERNATIVE_SCORE_MARGIN)
     .map(({ reading }) => reading)

@@ -2,7 +2,7 @@ import kanji from "kanji";
 import { toHiragana } from "wanakana";
 
 /** Hiragana readings of one character, each with a cost: 0 for a dictionary form, 1 for a variant. */
-export type ReadingCosts = Map<string, number>;
+type ReadingCosts = Map<string, number>;
 
 const KANJI_NUMERALS = "〇一二三四五六七八九";
 const I_ROW_BY_U_ROW: Record<string, string> = {

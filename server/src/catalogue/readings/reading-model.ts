@@ -16,6 +16,15 @@ const DICTIONARY_PRIOR = 1e-4;
 const VARIANT_PRIOR = 1e-5;
 const NEARBY_TOWN_BONUS = 6;
 const DICTIONARY_WORD_BONUS = 1.5;
+const CONVENTIONAL_WORD_BONUS = 3;
+/** Words whose reading in shrine names differs from the one that towns or the dictionary suggest. */
+const CONVENTIONAL_WORDS: Word[] = [
+  { name: "神明", reading: "しんめい" },
+  { name: "八幡", reading: "はちまん" },
+  { name: "天満", reading: "てんまん" },
+  { name: "貴船", reading: "きふね" },
+  { name: "弁財天", reading: "べんざいてん" },
+];
 const DESIGNATION_TOKENS = ["神じん", "社じゃ"];
 
 function convertToTokens({ name, reading }: Word): string[] {
@@ -42,6 +51,12 @@ function listPairBonuses(tokens: string[], text: string, bonus: number): PairBon
     firstToken = secondToken;
   }
   return pairs;
+}
+
+function listWordBonuses(words: Word[], text: string, bonus: number): PairBonus[] {
+  return words
+    .filter(({ name, reading }) => reading !== "" && text.includes(name))
+    .flatMap((word) => listPairBonuses(convertToTokens(word), text, bonus));
 }
 
 /** A kanji doubles only some consonants, and adds no の before a written one (子ノ神). */
@@ -93,13 +108,14 @@ export class ReadingModel {
     const cachedReadings = this.#cachedReadings.get(cacheKey);
     if (cachedReadings) return cachedReadings;
 
-    const wordBonuses = this.#tokenize(text).flatMap((word) =>
-      word.reading ? listPairBonuses(convertToTokens(word), text, DICTIONARY_WORD_BONUS) : [],
-    );
+    const pairBonuses = [
+      ...townBonuses,
+      ...listWordBonuses(CONVENTIONAL_WORDS, text, CONVENTIONAL_WORD_BONUS),
+      ...listWordBonuses(this.#tokenize(text), text, DICTIONARY_WORD_BONUS),
+    ];
     const readings = searchReadings(
       text,
-      (history, character) =>
-        this.#scoreTokens(history, character, [...townBonuses, ...wordBonuses]),
+      (history, character) => this.#scoreTokens(history, character, pairBonuses),
       approximateReading,
     );
     this.#cachedReadings.set(cacheKey, readings);

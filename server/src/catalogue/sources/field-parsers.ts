@@ -31,7 +31,9 @@ export function parseWebsite(text: string | undefined): string | undefined {
  * era. Centuries ("C9"), estimates ("~1600") and Wikidata's unknown-value URIs have no year.
  */
 export function parseYear(text: string | undefined): number | undefined {
-  const digits = /^(-?\d{3,4})(?:-\d{2}(?:-|$)|$)/.exec(text ?? "")?.[1];
+  const digits = /^(?:\d\d?[-/.]\d\d?[-/.])?(-?\d{3,4})(?:[-/.]\d\d?(?!\d)|年|$)/.exec(
+    text?.normalize("NFKC") ?? "",
+  )?.[1];
   if (digits === undefined) return undefined;
   const year = Number(digits);
   // ISO 8601 has a year 0, which is 1 BCE.

@@ -37,7 +37,7 @@ function validateHeader(header: string[]): string[] {
   const missingColumns = Object.values(COLUMNS).filter((column) => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new OperatorError(
-      `line 1 lacks the columns ${missingColumns.join(", ")}; expected a comma-separated UTF-8 header`,
+      `line 1 must be a comma-separated UTF-8 header, and lacks the columns ${missingColumns.join(", ")}`,
     );
   }
   return header;
@@ -51,13 +51,18 @@ function parseNumber(row: Row, column: keyof Row, maximum: number, lineNumber: n
   );
 }
 
+function requireText(row: Row, column: keyof Row, lineNumber: number): string {
+  if (row[column] === "") throw new OperatorError(`line ${lineNumber} has no ${column}`);
+  return row[column];
+}
+
 function parseRow(row: Row, lineNumber: number): Town | null {
   if (row[COLUMNS.lat] === "" || row[COLUMNS.lng] === "") return null;
   return {
     prefectureCode: parseNumber(row, COLUMNS.prefectureCode, PREFECTURES.length, lineNumber),
-    municipality: row[COLUMNS.municipality],
+    municipality: requireText(row, COLUMNS.municipality, lineNumber),
     municipalityKana: row[COLUMNS.municipalityKana],
-    municipalityRomaji: row[COLUMNS.municipalityRomaji],
+    municipalityRomaji: requireText(row, COLUMNS.municipalityRomaji, lineNumber),
     name: row[COLUMNS.name].replace(/[一二三四五六七八九十]+丁目$|^（大字なし）$/, ""),
     kana: row[COLUMNS.kana].replace(/ \d+$/, ""),
     romaji: row[COLUMNS.romaji].replace(/ \d+$/, ""),
@@ -70,6 +75,7 @@ function parseRows(text: string): Town[] {
   try {
     return parse<Town, Row>(text, {
       columns: validateHeader,
+      record_delimiter: ["\r\n", "\n", "\r"],
       trim: true,
       skip_empty_lines: true,
       on_record: (row, { lines }) => parseRow(row, lines),

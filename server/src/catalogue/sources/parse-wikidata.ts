@@ -18,7 +18,7 @@ const replySchema = z.object({ results: z.object({ bindings: z.array(rowSchema) 
 type Row = z.infer<typeof rowSchema>;
 
 /** Values of one property, by item source id. */
-export type ItemValues = Map<string, string[]>;
+type ItemValues = Map<string, string[]>;
 
 /** A SPARQL reply repeats an item once per combination of its values. */
 function parseRowsByItem(text: string): Map<string, Row[]> {
