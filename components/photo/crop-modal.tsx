@@ -13,6 +13,7 @@ import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { usePhotoCrop } from "@/hooks/photo/use-photo-crop";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { CROP_SHAPES } from "@/model/crop-state";
 import type { Photo } from "@/model/visit";
 
@@ -25,6 +26,7 @@ type CropModalProps = {
 export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const { state, dispatch, isApplying, failureCause, apply } = usePhotoCrop(photo, onFinish);
 
   function cancelCrop(): void {
@@ -48,8 +50,8 @@ export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
           </StackHeader>
           <CropCanvas photo={photo} state={state} dispatch={dispatch} />
           <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
-            <View style={styles.tools}>
-              <View style={styles.shapes}>
+            <View style={[styles.tools, isTextLarge && styles.wrappedTools]}>
+              <View style={isTextLarge ? styles.fullWidth : styles.shapes}>
                 <SegmentedControl
                   options={CROP_SHAPES.map((shape) => ({
                     value: shape,
@@ -76,5 +78,7 @@ export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
   tools: { flexDirection: "row", gap: SPACING.sm },
+  wrappedTools: { flexWrap: "wrap", justifyContent: "center" },
   shapes: { flex: 1 },
+  fullWidth: { width: "100%" },
 });

@@ -1,7 +1,6 @@
-import { useRef, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { View } from "react-native";
 
 import { CropModal } from "@/components/photo/crop-modal";
 import { Banner } from "@/components/ui/banner";
@@ -16,6 +15,7 @@ import { RatingField } from "@/components/visit-editor/rating-field";
 import { TagsField } from "@/components/visit-editor/tags-field";
 import { DeleteVisitButton } from "@/components/visit/delete-visit-button";
 import { ShrineCaption } from "@/components/visit/shrine-caption";
+import { useErrorScroll } from "@/hooks/visit-editor/use-error-scroll";
 import { useVisitEditor } from "@/hooks/visit-editor/use-visit-editor";
 import { hasChanges } from "@/model/visit-draft";
 import type { EditorSession } from "@/store/editor-session";
@@ -23,15 +23,9 @@ import type { EditorSession } from "@/store/editor-session";
 export function VisitForm({ session }: { session: EditorSession }): ReactElement {
   const { t } = useTranslation();
   const { isNew, shrine } = session.draft;
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [notesOffset, setNotesOffset] = useState(0);
+  const { scrollRef, recordOffset, revealError } = useErrorScroll();
   const hasRestoredChanges = session.status === "restored" && hasChanges(session.draft);
-
-  const editor = useVisitEditor(session, (errorLocation) => {
-    Keyboard.dismiss();
-    const y = errorLocation === "notes" ? notesOffset : 0;
-    scrollRef.current?.scrollTo({ y, animated: false });
-  });
+  const editor = useVisitEditor(session, revealError);
   const { control, photoEditing } = editor;
 
   return (
@@ -54,13 +48,19 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
           />
         )}
         {hasRestoredChanges && <Banner icon="history" title={t("visit.draft.restored")} />}
-        <CardGroup>
-          <ShrineCaption shrine={shrine} isVisited={!isNew} />
-          <DateField control={control} />
-          <RatingField control={control} />
-        </CardGroup>
+        <View onLayout={(event) => recordOffset("card", event)}>
+          <CardGroup>
+            <ShrineCaption shrine={shrine} isVisited={!isNew} />
+            <View onLayout={(event) => recordOffset("visitDate", event)}>
+              <DateField control={control} />
+            </View>
+            <View onLayout={(event) => recordOffset("rating", event)}>
+              <RatingField control={control} />
+            </View>
+          </CardGroup>
+        </View>
         <TagsField control={control} />
-        <View onLayout={({ nativeEvent }) => setNotesOffset(nativeEvent.layout.y)}>
+        <View onLayout={(event) => recordOffset("notes", event)}>
           <NotesField control={control} />
         </View>
         <PhotosField editor={editor} />

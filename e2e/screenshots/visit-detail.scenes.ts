@@ -1,7 +1,10 @@
+import { randomUUID } from "node:crypto";
+
 import type { SeedVisit } from "@/dev/demo/seed";
 import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
 
 import { defineScene } from "../support/scene";
+import { signIn } from "../support/sign-in";
 import { SHRINE_ID, SHRINE_NAME } from "../support/visit-steps";
 
 const VISIT_ROUTE = `/visit/${getSeedVisitId(0)}`;
@@ -31,6 +34,15 @@ defineScene("visit-no-longer-listed", async (app) => {
   const shrine = { id: "removed", name: "古宮神社", prefectureCode: 26, lat: 35, lng: 135.7 };
   await app.open({ route: VISIT_ROUTE, seed: { visits: [{ shrine }] } });
   await app.getText("shrine.unlisted").waitFor();
+});
+
+defineScene("visit-backup-failed", async (app) => {
+  await app.page.route("**/api/visits/*", (route) => route.fulfill({ status: 400 }));
+  await app.open({ route: "/settings", seed: { visits: [{ shrine: SHRINE_NAME }] } });
+  await signIn(app, `visitor-${randomUUID()}@example.com`);
+  await app.getText("backup.failure.refused").waitFor();
+  await app.open({ route: VISIT_ROUTE });
+  await app.getText("visit.backupFailed.title").waitFor();
 });
 
 defineScene("album-empty", async (app) => {

@@ -5,6 +5,7 @@ import { useRuntime } from "@/hooks/runtime/runtime-context";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useDateSuggestion, type DateSuggestion } from "@/hooks/visit-editor/use-date-suggestion";
 import { useDraftAutosave } from "@/hooks/visit-editor/use-draft-autosave";
+import type { ErrorLocation } from "@/hooks/visit-editor/use-error-scroll";
 import { usePhotoEditing, type PhotoEditing } from "@/hooks/visit-editor/use-photo-editing";
 import { usePhotoImport, type PhotoImport } from "@/hooks/visit-editor/use-photo-import";
 import { useVisitSaving } from "@/hooks/visit-editor/use-visit-saving";
@@ -29,8 +30,7 @@ export type VisitEditor = {
   deleteVisit(): void;
 };
 
-/** The part of the form that shows why a save did not happen. */
-export type ErrorLocation = "top" | "notes";
+const FIELDS_ABOVE_NOTES = ["visitDate", "rating"] as const;
 
 export function useVisitEditor(
   { draft, status }: EditorSession,
@@ -78,7 +78,7 @@ export function useVisitEditor(
     hasSaveFailed: saving.isError,
     save: form.handleSubmit(
       (content) => saving.mutate(content),
-      (errors) => revealError(errors.visitDate || errors.rating ? "top" : "notes"),
+      (errors) => revealError(FIELDS_ABOVE_NOTES.find((name) => errors[name]) ?? "notes"),
     ),
     deleteVisit: deletion.mutate,
   };

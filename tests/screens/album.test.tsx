@@ -37,11 +37,10 @@ test("the album groups photos under their visit dates, newest first", async () =
 
   const tiles = await screen.findAllByRole("button", { name: /^Photo/ });
 
-  expect(tiles.map((tile) => tile.props.accessibilityLabel)).toEqual([
-    "Photo 1, Monday 15 June 2026",
-    "Photo 2, Monday 15 June 2026, goshuin",
-    "Photo 1, Wednesday 1 January 2025",
-  ]);
+  expect(tiles).toHaveLength(3);
+  expect(tiles[0]).toHaveAccessibleName("Photo 1, Monday 15 June 2026");
+  expect(tiles[1]).toHaveAccessibleName("Photo 2, Monday 15 June 2026, goshuin");
+  expect(tiles[2]).toHaveAccessibleName("Photo 1, Wednesday 1 January 2025");
   expect(screen.getByRole("heading", { name: "Wednesday 1 January 2025" })).toBeOnTheScreen();
 });
 

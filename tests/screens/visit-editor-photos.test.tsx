@@ -36,6 +36,26 @@ describe("adding", () => {
     expect((await saveEditor(app)).photos).toHaveLength(20);
   });
 
+  test("progress is shown and Save waits for it", async () => {
+    const app = await renderNewVisit();
+    const image = await createSmallImage();
+    const { decodeImage } = app.services.images;
+    let finishDecoding = () => {};
+    const decoding = new Promise<void>((resolve) => (finishDecoding = resolve));
+    jest
+      .spyOn(app.services.images, "decodeImage")
+      .mockImplementationOnce(decodeImage)
+      .mockImplementationOnce((uri) => decoding.then(() => decodeImage(uri)));
+    app.picker.pickedImages.push(image, image);
+
+    await pressButton("Gallery");
+
+    await screen.findByRole("progressbar", { name: "Adding photo 2 of 2" });
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+    finishDecoding();
+    await screen.findByRole("button", { name: "Save", disabled: false });
+  });
+
   test("an unreadable image is reported and the others are added", async () => {
     const app = await renderNewVisit();
 

@@ -182,6 +182,20 @@ describe("closing", () => {
     expect(screen.getByRole("radio", { name: "2 of 5 stars" })).toBeChecked();
   });
 
+  test("the editor that a link opened closes to the map", async () => {
+    await renderApp({
+      route: async (getId) => `/visit-editor?shrineId=${await getId(SHRINE_NAME)}`,
+    });
+    await screen.findByLabelText("Notes");
+    await selectRating(2);
+
+    await pressButton("Close");
+    await answerDialog("Discard");
+
+    await waitForEditorToClose();
+    expect(screen).toHavePathname("/");
+  });
+
   test("an unknown shrine gets the not-found screen", async () => {
     await renderApp({ route: "/visit-editor?shrineId=unknown" });
 
