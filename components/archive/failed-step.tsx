@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { StepHeading } from "@/components/archive/step-heading";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollContent } from "@/components/ui/screen";
+import { SPACING } from "@/constants/theme";
 import { describeFailure } from "@/hooks/archive/describe-failure";
 
 type FailedStepProps = {
@@ -21,14 +24,20 @@ export function FailedStep({ error, onChooseFile, onDone }: FailedStepProps): Re
   return (
     <ScrollContent>
       <StepHeading icon="alert-circle-outline" title={title} message={message} />
-      <CardGroup>
-        {location && (
+      <AppText variant="label" style={styles.assurance}>
+        {t("archive.error.unchanged")}
+      </AppText>
+      {location && (
+        <CardGroup>
           <ListRow icon="magnify" label={t("archive.error.location")} description={location} />
-        )}
-        <ListRow icon="shield-check-outline" label={t("archive.error.unchanged")} />
-      </CardGroup>
+        </CardGroup>
+      )}
       {onChooseFile && <Button label={t("archive.error.chooseFile")} onPress={onChooseFile} />}
       <Button variant="secondary" label={t("common.close")} onPress={onDone} />
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  assurance: { marginTop: -SPACING.sm, marginBottom: SPACING.sm, textAlign: "center" },
+});

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExportCard } from "@/components/archive/export-card";
 import { OmittedPhotosBanner } from "@/components/archive/omitted-photos-banner";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Card, CardGroup } from "@/components/ui/card";
+import { CardGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
@@ -12,7 +12,6 @@ import { ScrollContent } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import type { ExportFormat } from "@/hooks/archive/archive-jobs";
 import { type ExportCounts, useExportCounts } from "@/hooks/archive/use-export-counts";
-import { describeCounts } from "@/hooks/settings/describe-counts";
 
 type MenuStepProps = { onExport(format: ExportFormat): void; onImport(): void };
 
@@ -32,15 +31,7 @@ function Menu({
   return (
     <ScrollContent>
       <Section title={t("archive.export.heading")}>
-        <Card>
-          <AppText variant="headline">{describeCounts(t, counts)}</AppText>
-          <AppText color="textSecondary">{t("archive.export.description")}</AppText>
-          <Button
-            icon="export-variant"
-            label={t("archive.export.action")}
-            onPress={() => onExport("archive")}
-          />
-        </Card>
+        <ExportCard counts={counts} onExport={() => onExport("archive")} />
       </Section>
       <OmittedPhotosBanner count={counts.omittedPhotoCount} />
       <Section title={t("archive.import.heading")}>

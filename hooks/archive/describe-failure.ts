@@ -15,7 +15,7 @@ const LIMITS = {
   photoMegabytes: MAX_PHOTO_BYTE_COUNT / BYTES_PER_MEGABYTE,
 };
 
-export type FailureText = { title: string; message: string; location?: string };
+type FailureText = { title: string; message: string; location?: string };
 
 export function describeFailure(t: TFunction, error: unknown): FailureText {
   const { cause, location } =

@@ -24,7 +24,7 @@ import {
 /** `row` is absent when the import stores nothing for the record. */
 export type PlannedRecord<Row> = { outcome: ImportOutcome; row?: Row };
 
-export type PlannedPhoto = PlannedRecord<PhotoRow> & { requiresFile?: boolean };
+type PlannedPhoto = PlannedRecord<PhotoRow> & { requiresFile?: boolean };
 
 export type ImportPlan = {
   visits: PlannedRecord<VisitRow>[];
