@@ -136,6 +136,13 @@ describe("featured shrines", () => {
     expect(buildFromRecords(records, { featuredShrines }).shrines).toHaveLength(1);
   });
 
+  it("absorbs the item of the whole shrine when it is one of the sites", () => {
+    const { shrines } = buildFromRecords([createRecord("wd-Q1", "青空大社", 10)], {
+      featuredShrines: [createFeaturedShrine({ name: "青空大社下社" })],
+    });
+    expect(shrines).toMatchObject([{ name: "青空大社下社", sourceIds: ["wd-Q1"] }]);
+  });
+
   it("absorbs a pinned record of another name", () => {
     const { shrines } = buildFromRecords([createRecord("wd-Q1", "青空神社", 300)], {
       featuredShrines: [createFeaturedShrine({ sourceIds: ["wd-Q1"] })],

@@ -42,6 +42,11 @@ export function matchFeaturedShrines(
       sourceIds ? records.filter((record) => sourceIds.includes(record.sourceId)) : [],
     (shrine) => findNamesakes(shrine, [shrine.name], CONFIRMATION_RADIUS_METRES),
     (shrine) => findNamesakes(shrine, shrine.aliases, CONFIRMATION_RADIUS_METRES),
+    // An item for a whole shrine (諏訪大社) lies on one of its sites (諏訪大社下社秋宮).
+    (shrine) =>
+      recordIndex
+        .findNearby(shrine, SIMILAR_NAME_RADIUS_METRES)
+        .filter(({ nameKey }) => nameKey !== "" && getNameKey(shrine.name).startsWith(nameKey)),
     // The outer gate of a large shrine is often mapped under the shrine's own name.
     (shrine) =>
       (nameCounts.get(getNameKey(shrine.name)) ?? 0) <= MAXIMUM_UNCOMMON_NAME_COUNT
