@@ -80,5 +80,7 @@ export type DocumentService = {
   pickDocument(): Promise<DocumentReader | null>;
   /** Creates a temporary file, replacing the one that the previous call created. */
   createDocument(fileName: string): Promise<DocumentWriter>;
+  /** Deletes the last export and the copies that the pickers left, which may hold GPS tags. */
+  deleteTemporaryFiles(): Promise<void>;
   shareFile(uri: string, mimeType: string): Promise<void>;
 };

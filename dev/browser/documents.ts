@@ -51,6 +51,7 @@ export function createDocuments(device: SimulatedDevice): DocumentService {
         },
       };
     },
+    deleteTemporaryFiles: async () => void (await createEmptyDirectory()),
     async shareFile(uri) {
       const download = fileNamesByUri.get(uri) ?? "photo.jpg";
       Object.assign(document.createElement("a"), { href: uri, download }).click();

@@ -26,7 +26,7 @@ type Backup = {
 export function useBackup(): Backup {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { dialogs } = useServices();
+  const { dialogs, documents } = useServices();
   const { store, syncEngine } = useRuntime();
   const status = useStore(syncEngine.statusStore);
 
@@ -43,6 +43,7 @@ export function useBackup(): Backup {
           { id: "keep", label: t("signOut.keep") },
         ],
       });
+      if (choice === "delete") await documents.deleteTemporaryFiles();
       if (choice) await syncEngine.signOut({ keepLocalData: choice === "keep" });
     },
   });

@@ -14,7 +14,7 @@ type DeleteAll = { isDeleting: boolean; deleteAll(): void };
 /** "Delete all my data": the phone's, and the account too when signed in. */
 export function useDeleteAll(): DeleteAll {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const { dialogs, documents } = useServices();
   const { store, syncEngine } = useRuntime();
   const requestConfirmation = useConfirmation();
 
@@ -23,10 +23,11 @@ export function useDeleteAll(): DeleteAll {
   }
 
   const deletion = useMutation({
-    mutationFn: (scope: "account" | "device") =>
-      scope === "account"
-        ? syncEngine.deleteAccount()
-        : syncEngine.signOut({ keepLocalData: false }),
+    async mutationFn(scope: "account" | "device") {
+      await documents.deleteTemporaryFiles();
+      if (scope === "account") await syncEngine.deleteAccount();
+      else await syncEngine.signOut({ keepLocalData: false });
+    },
     onSuccess: (_result, scope) => showOutcome(t(`deleteAll.done.${scope}`)),
     onError(error) {
       if (!(error instanceof AccountError)) return showOutcome(t("error.action.title"));

@@ -6,6 +6,11 @@ import { Platform } from "react-native";
 import type { DocumentReader, DocumentService, DocumentWriter } from "@/platform/file-services";
 import { deleteIfPresent, recreateDirectory } from "@/platform/native/file-system";
 
+const PICKED_FILE_NAME = "picked-document";
+const EXPORT_DIRECTORY_NAME = "export";
+/** Where expo-image-picker and expo-image-manipulator write, inside the cache directory. */
+const IMAGE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
+
 /** File handles are synchronous, so without this a loop over a large file would block input. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -13,7 +18,7 @@ function yieldToEventLoop(): Promise<void> {
 
 /** Returns a private, seekable copy of the picked document. */
 async function cacheDocument(uri: string): Promise<File> {
-  const cachedFile = new File(Paths.cache, "picked-document");
+  const cachedFile = new File(Paths.cache, PICKED_FILE_NAME);
   try {
     // iOS returns a temporary copy. Android returns the user's own file, possibly as a pipe.
     if (Platform.OS === "ios") await new File(uri).move(cachedFile, { overwrite: true });
@@ -47,7 +52,7 @@ async function pickDocument(): Promise<DocumentReader | null> {
 }
 
 async function createDocument(fileName: string): Promise<DocumentWriter> {
-  const directory = new Directory(Paths.cache, "export");
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   recreateDirectory(directory);
   const file = new File(directory, fileName);
   file.create();
@@ -65,8 +70,16 @@ async function createDocument(fileName: string): Promise<DocumentWriter> {
   };
 }
 
+async function deleteTemporaryFiles(): Promise<void> {
+  deleteIfPresent(new File(Paths.cache, PICKED_FILE_NAME));
+  for (const name of [EXPORT_DIRECTORY_NAME, ...IMAGE_DIRECTORY_NAMES]) {
+    deleteIfPresent(new Directory(Paths.cache, name));
+  }
+}
+
 export const documents: DocumentService = {
   pickDocument,
   createDocument,
+  deleteTemporaryFiles,
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 };

@@ -76,6 +76,14 @@ test("closes and deletes a discarded document", async () => {
   expect(files.size).toBe(0);
 });
 
+test("deleting temporary files removes the last export", async () => {
+  await (await documents.createDocument("backup.zip")).finish();
+
+  await documents.deleteTemporaryFiles();
+
+  expect(files.size).toBe(0);
+});
+
 test("shares a file with its MIME type", async () => {
   await documents.shareFile("file:///cache/export/visits.csv", "text/csv");
 

@@ -94,6 +94,16 @@ describe("Delete all my data, signed out", () => {
     expect(await store.photoDirectory.listFileNames()).toEqual([]);
   });
 
+  test("also removes the temporary copies of photos and exports", async () => {
+    const app = await renderSettings(options);
+    const deleteTemporaryFiles = jest.spyOn(app.documents, "deleteTemporaryFiles");
+
+    await pressButton("Delete all my data");
+    await pressButton("Delete all");
+
+    await waitFor(() => expect(deleteTemporaryFiles).toHaveBeenCalled());
+  });
+
   test("keeps everything when cancelled", async () => {
     const { store } = await renderSettings(options);
 

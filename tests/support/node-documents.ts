@@ -48,6 +48,9 @@ export function createNodeDocuments(): NodeDocuments {
         },
       };
     },
+    async deleteTemporaryFiles() {
+      documents.sharedFiles = [];
+    },
     async shareFile(uri, mimeType) {
       documents.sharedFiles.push({ filePath: fileURLToPath(uri), mimeType });
     },
