@@ -1,6 +1,7 @@
 import { MapView } from "@/dev/map/map-view";
 import { Menu } from "@/dev/stand-ins/menu";
 import { failRequestsWhileOffline } from "@/dev/stand-ins/offline-requests";
+import { injectSqliteFaults } from "@/dev/stand-ins/sqlite-faults";
 import { Tabs } from "@/dev/stand-ins/tabs";
 import type { DialogService } from "@/platform/device-services";
 import { createHttpClient } from "@/platform/native/http";
@@ -22,7 +23,7 @@ export async function createPreviewServices(dialogs: DialogService): Promise<Pla
   failRequestsWhileOffline(http, device);
 
   return {
-    openSqlite,
+    openSqlite: async () => injectSqliteFaults(await openSqlite(), device),
     http,
     createUuid: () => crypto.randomUUID(),
     dialogs,

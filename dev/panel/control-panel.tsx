@@ -26,6 +26,7 @@ const POSITIONS = {
 
 const SELECTS: [keyof DeviceSwitches, string, Record<string, unknown>][] = [
   ["textScale", "Text size", { "100%": 1, "150%": 1.5, "200%": 2 }],
+  ["databaseFault", "Database", { Working: "none", Stalled: "stall", Failing: "error" }],
   ["position", "Position", POSITIONS],
   ["locationPermission", "Location", PERMISSIONS],
   ["cameraPermission", "Camera", PERMISSIONS],

@@ -22,6 +22,8 @@ export type DeviceSwitches = {
   position: Coordinates | null;
   hasDialer: boolean;
   isDiskFull: boolean;
+  /** Brings up the loading and error states of screens. */
+  databaseFault: "none" | "stall" | "error";
   /** The system text size, 1 by default. */
   textScale: number;
 };
@@ -52,6 +54,7 @@ export const DEFAULT_SWITCHES: DeviceSwitches = {
   position: KYOTO_POSITION,
   hasDialer: true,
   isDiskFull: false,
+  databaseFault: "none",
   textScale: 1,
 };
 
