@@ -5,6 +5,7 @@ const limitSchema = z.coerce.number().int().min(1).max(1_000_000_000);
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "expected a postgres:// URL" }),
+  DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(10),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "expected an smtp:// or smtps:// URL" }),
   MAIL_FROM: z.string("expected the sender's email address").includes("@"),
   PHOTO_DIRECTORY: z.string("expected the path of a directory"),

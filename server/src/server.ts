@@ -3,7 +3,8 @@ import { access, constants, mkdir } from "node:fs/promises";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { createApp } from "./app.js";
-import type { AppContext } from "./context.js";
+import { createContext, type AppContext } from "./context.js";
+import { connectDatabase } from "./database/client.js";
 import { runCleanupSchedule } from "./maintenance/cleanup-schedule.js";
 import { OperatorError } from "./operator-error.js";
 
@@ -12,6 +13,8 @@ export type RunningServer = { url: string; stop: () => Promise<void> };
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Longer than the 60 s after which common proxies close an idle upstream connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Node's default of five minutes is too short for concurrent uploads on a slow mobile link. */
+const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
 
 async function preparePhotoDirectory(directory: string): Promise<void> {
   try {
@@ -32,12 +35,17 @@ async function closeServer(server: Server): Promise<void> {
   clearTimeout(timeoutTimer);
 }
 
+/** Requests get their own pool, with timeouts. The cleanup's long statements use that of `context`. */
 export async function startServer(context: AppContext): Promise<RunningServer> {
-  const { HOST, PORT, PHOTO_DIRECTORY } = context.config;
+  const { config, logger } = context;
+  const { HOST, PORT, PHOTO_DIRECTORY, DATABASE_URL, DATABASE_TIMEOUT_SECONDS } = config;
   await preparePhotoDirectory(PHOTO_DIRECTORY);
-  const server = createApp(context).listen(PORT, HOST);
+  const database = await connectDatabase(DATABASE_URL, logger, DATABASE_TIMEOUT_SECONDS * 1000);
+  const server = createApp(createContext(config, logger, database)).listen(PORT, HOST);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server, "listening").catch(({ code }: NodeJS.ErrnoException) => {
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
+  await once(server, "listening").catch(async ({ code }: NodeJS.ErrnoException) => {
+    await database.$client.end();
     throw new OperatorError(`Cannot listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`);
   });
 
@@ -49,6 +57,7 @@ export async function startServer(context: AppContext): Promise<RunningServer> {
     async stop() {
       shutdown.abort();
       await Promise.all([closeServer(server), cleanupSchedule]);
+      await database.$client.end();
     },
   };
 }

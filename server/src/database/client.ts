@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
 import { OperatorError } from "../operator-error.js";
+import { isDatabaseUnavailable } from "./driver-error.js";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -9,9 +10,29 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Opens a pool and checks that PostgreSQL answers. Close it with `database.$client.end()`. */
-export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+/** Lets a PostgreSQL that still responds cancel the statement before the client gives up on it. */
+const CLIENT_TIMEOUT_MARGIN_MS = 2000;
+
+function createTimeoutOptions(timeoutMs: number): pg.PoolConfig {
+  return {
+    statement_timeout: timeoutMs,
+    // A transaction whose client is cut off would otherwise keep its account's row locked.
+    idle_in_transaction_session_timeout: timeoutMs,
+    query_timeout: timeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
+  };
+}
+
+/**
+ * Opens a pool and checks that PostgreSQL answers. Close it with `database.$client.end()`. Without
+ * `statementTimeoutMs` a statement can run for any time.
+ */
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  statementTimeoutMs?: number,
+): Promise<Database> {
   const pool = new pg.Pool({
+    ...(statementTimeoutMs === undefined ? {} : createTimeoutOptions(statementTimeoutMs)),
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
@@ -44,9 +65,14 @@ export async function runTransaction<Result>(
   run: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect();
+  let isClientBroken = false;
   try {
     return await drizzle(client).transaction(run);
+  } catch (error) {
+    // After a timeout the transaction can still be open, so no other request may get this client.
+    isClientBroken = isDatabaseUnavailable(error as Error);
+    throw error;
   } finally {
-    client.release();
+    client.release(isClientBroken);
   }
 }

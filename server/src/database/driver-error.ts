@@ -1,9 +1,10 @@
 import { DrizzleQueryError } from "drizzle-orm";
 
-/** Socket errors, and the SQLSTATE classes of connection, resource and shutdown failures. */
-const UNAVAILABLE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|53|57P)/;
+/** Socket errors, and the SQLSTATEs of connection, resource, timeout and shutdown failures. */
+const UNAVAILABLE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|25P03|53|57)/;
 /** pg gives these errors no code. */
-const UNAVAILABLE_MESSAGE = /^Connection terminated|^timeout exceeded|is not queryable$/;
+const UNAVAILABLE_MESSAGE =
+  /^Connection terminated|^timeout exceeded|^Query read timeout|is not queryable$/;
 
 /** Returns the error of pg that Drizzle wrapped, or `error` itself. */
 export function getDriverError(error: Error): NodeJS.ErrnoException {

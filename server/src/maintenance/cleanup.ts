@@ -6,7 +6,7 @@ import { photos, visits } from "../database/sync-tables.js";
 import { iterateAccountIds } from "./iterate-account-ids.js";
 
 const DELETED_VISIT_RETENTION_DAYS = 30;
-/** Far longer than any upload, whose file exists before its row does. */
+/** Longer than the request timeout, because an upload's file exists before its row does. */
 const UPLOAD_GRACE_PERIOD_MS = 60 * 60 * 1000;
 
 async function deleteExpiredRows(database: Database): Promise<void> {

@@ -20,9 +20,11 @@ export async function startDatabaseProxy(databaseUrl: string) {
       });
     }
     upstream.pipe(downstream);
+    let isStalled = false;
     downstream.on("data", (chunk) => {
+      if (proxy.stallOnText && chunk.includes(proxy.stallOnText)) isStalled = true;
       if (proxy.cutOnText && chunk.includes(proxy.cutOnText)) downstream.destroy();
-      else upstream.write(chunk);
+      else if (!isStalled) upstream.write(chunk);
     });
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
@@ -34,6 +36,8 @@ export async function startDatabaseProxy(databaseUrl: string) {
     isAvailable: true,
     /** A connection that sends this text is closed before PostgreSQL receives it. */
     cutOnText: undefined as string | undefined,
+    /** A connection that sends this text stays open, and PostgreSQL receives no more from it. */
+    stallOnText: undefined as string | undefined,
     startOutage() {
       proxy.isAvailable = false;
       for (const socket of sockets) socket.destroy();
