@@ -16,8 +16,12 @@ function classifyStatus(status: number | undefined): ApiErrorKind {
   return isRefusal ? "refused" : "transient";
 }
 
+const OUTAGE_STATUSES = [408, 502, 503, 504];
+
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;
+  /** The connection or the whole server failed, so other requests would fail too. */
+  readonly isOutage: boolean;
   readonly status: number | undefined;
   readonly code: ProblemCode | undefined;
   readonly retryAfterSeconds: number | undefined;
@@ -29,6 +33,7 @@ export class ApiError extends Error {
     const problem = problemSchema.safeParse(response?.data).data;
     this.name = "ApiError";
     this.kind = classifyStatus(response?.status);
+    this.isOutage = response ? OUTAGE_STATUSES.includes(response.status) : isAxiosError(cause);
     this.status = response?.status;
     this.code = problem?.code as ProblemCode | undefined;
     this.retryAfterSeconds = problem?.retryAfterSeconds;

@@ -1,13 +1,11 @@
 import { z } from "zod";
 
 import { formatInstant, photoSchema } from "@/api/record-schemas";
-import { type ApiClient, requestBytes, requestJson, requestNoContent } from "@/api/request";
+import { type ApiClient, requestJson, requestNoContent, requestTransfer } from "@/api/request";
 import type { components } from "@/api/schema";
+import { hasJpegEndMarker } from "@/model/jpeg";
 import type { LocalPhoto, RemotePhoto } from "@/model/sync-records";
 import type { UploadPart } from "@/platform/file-services";
-
-/** Five concurrent photos of 1 MB fit into this at about 220 kbit/s. */
-const TRANSFER_TIMEOUT_MS = 180_000;
 
 const uploadReplySchema = z.object({ remoteKey: z.string().min(1) });
 
@@ -37,8 +35,8 @@ export async function uploadPhoto(
   for (const [name, value] of Object.entries(metadata)) {
     if (value !== null) data.append(name, String(value));
   }
-  const request = { method: "POST", url: "/photos", data, timeout: TRANSFER_TIMEOUT_MS };
-  return (await requestJson(client, request, uploadReplySchema)).remoteKey;
+  const request = { method: "POST", url: "/photos", data };
+  return requestTransfer(client, request, (reply) => uploadReplySchema.parse(reply).remoteKey);
 }
 
 export function patchPhoto(
@@ -55,7 +53,13 @@ export function deletePhoto(client: ApiClient, { id, visitId }: LocalPhoto): Pro
   return requestNoContent(client, { method: "DELETE", url: getPhotoPath(id), params: { visitId } });
 }
 
+function parseJpeg(data: unknown): Uint8Array {
+  const bytes = new Uint8Array(data as ArrayBuffer);
+  if (!hasJpegEndMarker(bytes)) throw new Error("The reply has no JPEG end marker.");
+  return bytes;
+}
+
 export function downloadPhoto(client: ApiClient, remoteKey: string): Promise<Uint8Array> {
   const url = getPhotoPath(remoteKey);
-  return requestBytes(client, { method: "GET", url, timeout: TRANSFER_TIMEOUT_MS });
+  return requestTransfer(client, { method: "GET", url, responseType: "arraybuffer" }, parseJpeg);
 }

@@ -15,7 +15,7 @@ import { VISIT_TAGS } from "@/model/visit";
 
 type Schemas = components["schemas"];
 
-const instantSchema = z.iso.datetime().transform((text) => Date.parse(text));
+const instantSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
 
 const tombstoneSchema = z.object({
   id: z.string(),

@@ -1,9 +1,13 @@
 import type { AxiosInstance, AxiosRequestConfig } from "axios";
+import { debounce } from "es-toolkit";
 import type { z } from "zod";
 
 import { ApiError } from "@/api/api-error";
 
 export type ApiClient = { http: AxiosInstance; token?: string; signal?: AbortSignal };
+
+/** Progress is reported as the socket's buffer fills, and a slow link takes minutes to drain it. */
+const TRANSFER_IDLE_TIMEOUT_MS = 180_000;
 
 async function sendRequest<Reply>(
   { http, token, signal }: ApiClient,
@@ -34,10 +38,34 @@ export function requestNoContent(client: ApiClient, request: AxiosRequestConfig)
   return sendRequest(client, { ...request, validateStatus }, () => undefined);
 }
 
-export function requestBytes(client: ApiClient, request: AxiosRequestConfig): Promise<Uint8Array> {
-  return sendRequest(
-    client,
-    { ...request, responseType: "arraybuffer" },
-    (data) => new Uint8Array(data as ArrayBuffer),
-  );
+/**
+ * Uploads or downloads a file. Only a transfer that makes no progress times out, because on a slow
+ * link a limit on the total duration would fail every attempt.
+ */
+export async function requestTransfer<Reply>(
+  client: ApiClient,
+  request: AxiosRequestConfig,
+  parseReply: (data: unknown) => Reply,
+): Promise<Reply> {
+  const controller = new AbortController();
+  const abortTransfer = (): void => controller.abort();
+  if (client.signal?.aborted) abortTransfer();
+  client.signal?.addEventListener("abort", abortTransfer);
+  const restartIdleTimer = debounce(abortTransfer, TRANSFER_IDLE_TIMEOUT_MS, {
+    signal: controller.signal,
+  });
+  restartIdleTimer();
+
+  const progressEvent = request.data ? "onUploadProgress" : "onDownloadProgress";
+  try {
+    return await sendRequest(
+      { ...client, signal: controller.signal },
+      { ...request, timeout: 0, [progressEvent]: () => restartIdleTimer() },
+      parseReply,
+    );
+  } finally {
+    client.signal?.removeEventListener("abort", abortTransfer);
+    // This stops the timer, which a late progress event could otherwise restart.
+    controller.abort();
+  }
 }

@@ -1,6 +1,7 @@
 import { Semaphore } from "async-mutex";
 import { and, inArray } from "drizzle-orm";
 
+import { hasJpegEndMarker } from "@/model/jpeg";
 import { calculatePhotoSize, calculateThumbnailSize, JPEG_QUALITY } from "@/model/photo-size";
 import type { Photo } from "@/model/visit";
 import type { DecodedImage, ImageSize, JpegOptions } from "@/platform/file-services";
@@ -149,11 +150,6 @@ export function createPhoto(
       return { id, ...size, takenAt, isGoshuin: false, hasLocalFile: true };
     }),
   );
-}
-
-/** The phones' decoders accept a truncated JPEG and fill the rest with grey. */
-function hasJpegEndMarker(bytes: Uint8Array): boolean {
-  return bytes.at(-2) === 0xff && bytes.at(-1) === 0xd9;
 }
 
 /** Writes a restored or imported photo that has no file yet, byte for byte, and its thumbnail. */

@@ -99,7 +99,8 @@ export function createAccountActions(dependencies: AccountDependencies): Account
 
     signOut: ({ keepLocalData }) =>
       changeSession(async () => {
-        const token = await tokenStorage.getToken();
+        // Signing out is the only way to replace a token that the keychain cannot decrypt.
+        const token = await tokenStorage.getToken().catch(() => null);
         await (keepLocalData ? endSession(store.database, "signedOut") : deleteLocalData(store));
         await tokenStorage.deleteToken();
         if (token !== null) revokeToken(token);

@@ -8,8 +8,8 @@ export type SyncProgress =
   | { phase: "pulling"; completedCount: number }
   | { phase: "pushing" | "downloading"; completedCount: number; totalCount: number };
 
-/** Why the last run stopped early. */
-type SyncInterruption = "unreachable" | "diskFull";
+/** Why the last run stopped early. "device" is a failure of SQLite, a file or the keychain. */
+export type SyncInterruption = "unreachable" | "diskFull" | "device";
 
 export type BackupStatus = QueueSummary & {
   state: BackupState;

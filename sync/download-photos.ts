@@ -27,7 +27,7 @@ export async function downloadPhotos(context: RunContext): Promise<void> {
   const downloads = await listPendingDownloads(context.store.database.reader);
   if (downloads.length === 0) return;
   await context.runner.runTasks(
-    downloads.map((photo) => () => restorePhoto(context, photo)),
+    downloads.map((photo) => ({ itemId: photo.id, execute: () => restorePhoto(context, photo) })),
     startProgress(context, "downloading", downloads.length),
   );
 }

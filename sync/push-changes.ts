@@ -35,16 +35,17 @@ function createPushTask(
   store: Store,
   table: SyncedTable,
   row: SyncedTable["$inferSelect"],
-  pushRow: Task,
+  pushRow: () => Promise<void>,
 ): Task {
-  return async () => {
+  async function execute(): Promise<void> {
     try {
       await pushRow();
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === "refused")) throw error;
       await markRowFailed(store.database, table, row, getFailureCause(error));
     }
-  };
+  }
+  return { itemId: row.id, execute };
 }
 
 /** The reply to a push is the winning record, which is merged like a pulled one. */

@@ -8,6 +8,8 @@ export type RunContext = {
   store: Store;
   client: ApiClient;
   runner: TaskRunner;
+  /** If true, this run ends early, so that a new edit does not wait for a long transfer. */
+  isNextRunQueued(): boolean;
   onProgress(progress: SyncProgress): void;
 };
 

@@ -10,7 +10,7 @@ import type { Store } from "@/store/store";
 import { endSession, getAccount } from "@/store/sync/account";
 import { queueRows } from "@/store/sync/queue";
 import { type AccountActions, createAccountActions } from "@/sync/account-actions";
-import type { BackupStatus, SyncProgress } from "@/sync/backup-status";
+import type { BackupStatus, SyncInterruption, SyncProgress } from "@/sync/backup-status";
 import { runSync } from "@/sync/run-sync";
 import { createStatusTracker } from "@/sync/status-tracker";
 import { createSyncScheduler } from "@/sync/sync-scheduler";
@@ -39,11 +39,17 @@ export type SyncEngine = AccountActions & {
   retryFailed(): Promise<void>;
 };
 
+function classifyInterruption(error: unknown): SyncInterruption {
+  if (error instanceof ApiError) return "unreachable";
+  return error instanceof PhotoFileError && error.cause === "diskFull" ? "diskFull" : "device";
+}
+
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { store, http, tokenStorage, network, concurrency = DEFAULT_CONCURRENCY } = options;
   const { database } = store;
   const tracker = createStatusTracker(database.reader);
   const reloadThrottled = throttle(tracker.reload, STATUS_RELOAD_INTERVAL_MS);
+  const failureCounts = new Map<string, number>();
   let subscriptions: Unsubscribe[] = [];
   let isStarted = false;
   let isOnline = true;
@@ -61,10 +67,17 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const token = await tokenStorage.getToken();
     // A phone's backup restores the database without the keychain.
     if (token === null) return expireSession();
-    const runner = createTaskRunner(concurrency);
+    const { isNextRunQueued } = scheduler;
+    const runner = createTaskRunner({ concurrency, failureCounts, isNextRunQueued });
     const onProgress = (progress: SyncProgress): void => tracker.setActivity({ progress });
     try {
-      await runSync({ store, client: { http, token, signal }, runner, onProgress });
+      await runSync({
+        store,
+        client: { http, token, signal },
+        runner,
+        isNextRunQueued,
+        onProgress,
+      });
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === "unauthorized")) throw error;
       await expireSession();
@@ -82,9 +95,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       tracker.setActivity({});
     },
     onRunFailed(error, retryDelayMs) {
-      const isDiskFull = error instanceof PhotoFileError && error.cause === "diskFull";
       tracker.setActivity({
-        interruption: isDiskFull ? "diskFull" : "unreachable",
+        interruption: classifyInterruption(error),
         nextRetryAt: retryDelayMs === null ? null : store.getTime() + retryDelayMs,
       });
     },

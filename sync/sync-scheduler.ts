@@ -14,6 +14,8 @@ type SchedulerOptions = {
 type SyncScheduler = {
   /** Resolves when a run that started after this call has ended. It never rejects. */
   requestRun(): Promise<void>;
+  /** Tells whether a run was requested since the current one started. */
+  isNextRunQueued(): boolean;
   /** Aborts the current run and starts no other until `callback` has settled. */
   runSuspended<Result>(callback: () => Promise<Result>): Promise<Result>;
 };
@@ -26,6 +28,7 @@ export function createSyncScheduler({ executeRun, onRunFailed }: SchedulerOption
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
   let suspensionCount = 0;
+  let isNextRunQueued = false;
 
   function scheduleRetry(error: unknown): void {
     const delayMs = RETRY_DELAYS_MS[retryCount] ?? null;
@@ -40,6 +43,7 @@ export function createSyncScheduler({ executeRun, onRunFailed }: SchedulerOption
 
   async function startRun(): Promise<void> {
     clearTimeout(retryTimer);
+    isNextRunQueued = false;
     if (suspensionCount > 0) return;
     controller = new AbortController();
     try {
@@ -52,8 +56,10 @@ export function createSyncScheduler({ executeRun, onRunFailed }: SchedulerOption
   return {
     requestRun() {
       retryCount = 0;
+      isNextRunQueued = true;
       return queueRun();
     },
+    isNextRunQueued: () => isNextRunQueued,
     async runSuspended(callback) {
       suspensionCount += 1;
       clearTimeout(retryTimer);

@@ -63,6 +63,7 @@ describe("on a new device", () => {
     expect(await newDevice.store.photoDirectory.listFileNames()).toEqual([]);
     expect(newDevice.getStatus()).toMatchObject({
       state: "waitingToRetry",
+      interruption: "unreachable",
       pendingDownloadCount: 1,
     });
   });
