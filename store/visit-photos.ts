@@ -6,6 +6,18 @@ import type { QueryBuilder } from "@/store/database";
 import type { StampEdit } from "@/store/sync/edit-stamp";
 import { isLivePhoto, type PhotoRow, photos } from "@/store/user-tables";
 
+export const PHOTO_TOMBSTONE = {
+  sortIndex: 0,
+  width: 0,
+  height: 0,
+  takenAt: null,
+  isGoshuin: false,
+  hasLocalFile: false,
+  remoteKey: null,
+  updatedAt: 0,
+  deleted: true,
+};
+
 export function convertPhotoRow(row: PhotoRow): Photo {
   const { id, width, height, takenAt, isGoshuin, hasLocalFile } = row;
   return { id, width, height, takenAt, isGoshuin, hasLocalFile };
@@ -63,8 +75,9 @@ export function calculateChangedPhotoRows(edit: PhotoEdit, stampEdit: StampEdit)
     const baseRow = row ?? { ...photo, visitId, remoteKey: null, deleted: false };
     return [{ ...baseRow, sortIndex, isGoshuin: photo.isGoshuin, ...stampEdit(row) }];
   });
-  const tombstones = liveRows
-    .filter((row) => removedPhotoIds.includes(row.id))
-    .map((row) => ({ ...row, deleted: true, hasLocalFile: false, ...stampEdit(row) }));
+  // A removed photo has no row if its visit was deleted while the editor was open.
+  const tombstones = removedPhotoIds
+    .filter((id) => !rowsById.get(id)?.deleted)
+    .map((id) => ({ ...PHOTO_TOMBSTONE, id, visitId, ...stampEdit(rowsById.get(id)) }));
   return [...changedRows, ...tombstones];
 }

@@ -19,8 +19,6 @@ export type BackupStatus = QueueSummary & {
   progress: SyncProgress | null;
   /** Set while `state` is "waitingToRetry". */
   interruption: SyncInterruption | null;
-  /** Null once the timed retries are used up; the next trigger then starts a run. */
-  nextRetryAt: number | null;
   /** When a run last left nothing pending or failed. */
   lastBackupAt: number | null;
 };

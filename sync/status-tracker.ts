@@ -7,7 +7,7 @@ import type { AccountRow } from "@/store/user-tables";
 import type { BackupState, BackupStatus } from "@/sync/backup-status";
 import { coalesceCalls } from "@/sync/coalesce-calls";
 
-type Activity = Pick<BackupStatus, "progress" | "interruption" | "nextRetryAt">;
+type Activity = Pick<BackupStatus, "progress" | "interruption">;
 
 type StatusInputs = {
   account: AccountRow | undefined;
@@ -25,7 +25,7 @@ type StatusTracker = {
   reload(): Promise<void>;
 };
 
-const NO_ACTIVITY: Activity = { progress: null, interruption: null, nextRetryAt: null };
+const NO_ACTIVITY: Activity = { progress: null, interruption: null };
 
 function calculateState({ account, activity, isOnline }: StatusInputs): BackupState {
   if (account?.sessionState === "expired") return "sessionExpired";

@@ -94,12 +94,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       }
       tracker.setActivity({});
     },
-    onRunFailed(error, retryDelayMs) {
-      tracker.setActivity({
-        interruption: classifyInterruption(error),
-        nextRetryAt: retryDelayMs === null ? null : store.getTime() + retryDelayMs,
-      });
-    },
+    onRunFailed: (error) => tracker.setActivity({ interruption: classifyInterruption(error) }),
   });
 
   async function changeSession(callback: () => Promise<void>): Promise<void> {

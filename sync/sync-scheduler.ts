@@ -7,8 +7,7 @@ const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 type SchedulerOptions = {
   /** Rejects when the run has to be retried. */
   executeRun(signal: AbortSignal): Promise<void>;
-  /** `retryDelayMs` is null once the timed retries are used up. */
-  onRunFailed(error: unknown, retryDelayMs: number | null): void;
+  onRunFailed(error: unknown): void;
 };
 
 type SyncScheduler = {
@@ -30,15 +29,13 @@ export function createSyncScheduler({ executeRun, onRunFailed }: SchedulerOption
   let suspensionCount = 0;
   let isNextRunQueued = false;
 
-  function scheduleRetry(error: unknown): void {
-    const delayMs = RETRY_DELAYS_MS[retryCount] ?? null;
-    if (delayMs !== null) {
-      retryTimer = setTimeout(() => {
-        retryCount += 1;
-        void queueRun();
-      }, delayMs);
-    }
-    onRunFailed(error, delayMs);
+  function scheduleRetry(): void {
+    const delayMs = RETRY_DELAYS_MS[retryCount];
+    if (delayMs === undefined) return;
+    retryTimer = setTimeout(() => {
+      retryCount += 1;
+      void queueRun();
+    }, delayMs);
   }
 
   async function startRun(): Promise<void> {
@@ -49,7 +46,9 @@ export function createSyncScheduler({ executeRun, onRunFailed }: SchedulerOption
     try {
       await executeRun(controller.signal);
     } catch (error) {
-      if (!controller.signal.aborted) scheduleRetry(error);
+      if (controller.signal.aborted) return;
+      scheduleRetry();
+      onRunFailed(error);
     }
   }
 

@@ -17,7 +17,7 @@ function getToken(request: Request): string {
   return request.get("Authorization")?.replace("Bearer ", "") ?? "";
 }
 
-export function authenticate(
+export function authenticateRequest(
   state: ServerState,
   request: Request,
 ): { email: string; account: MemoryAccount } {
@@ -51,13 +51,13 @@ export function createAccountRoutes(
   });
 
   router.delete("/auth/session", (request, response) => {
-    authenticate(state, request);
+    authenticateRequest(state, request);
     state.sessions.delete(getToken(request));
     response.sendStatus(204);
   });
 
   router.delete("/account", (request, response) => {
-    state.accounts.delete(authenticate(state, request).email);
+    state.accounts.delete(authenticateRequest(state, request).email);
     response.sendStatus(204);
   });
 

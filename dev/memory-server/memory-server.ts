@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import express from "express";
 
 import { LOOPBACK_ADDRESS } from "../servers/ports";
-import { authenticate, createAccountRoutes, type ServerState } from "./account-routes";
+import { authenticateRequest, createAccountRoutes, type ServerState } from "./account-routes";
 import { type FaultSelector, injectFaults } from "./faults";
 import { copyAccount } from "./memory-account";
 import { createPhotoRoutes } from "./photo-routes";
@@ -26,7 +26,7 @@ type MemoryServerOptions = { port?: number; onCode?(email: string, code: string)
 /** Serves the account and sync routes of the real server from memory, on loopback. */
 export async function startMemoryServer(options: MemoryServerOptions = {}): Promise<MemoryServer> {
   const state: ServerState = { accounts: new Map(), codes: new Map(), sessions: new Map() };
-  const getAccount: GetAccount = (request) => authenticate(state, request).account;
+  const getAccount: GetAccount = (request) => authenticateRequest(state, request).account;
   let selectFault: FaultSelector = async () => undefined;
 
   const server = express()

@@ -8,7 +8,7 @@ import { connectDatabase } from "./database/client.js";
 import { runCleanupSchedule } from "./maintenance/cleanup-schedule.js";
 import { OperatorError } from "./operator-error.js";
 
-export type RunningServer = { url: string; stop: () => Promise<void> };
+type RunningServer = { url: string; stop: () => Promise<void> };
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Longer than the 60 s after which common proxies close an idle upstream connection. */

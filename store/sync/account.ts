@@ -13,17 +13,17 @@ export function getAccount(reader: QueryBuilder): Promise<AccountRow | undefined
 }
 
 /**
- * Forgets what the server is known to hold. The next run pulls everything, which marks the rows
+ * Resets what the server is known to hold. The next run pulls everything, which marks the rows
  * that the server does have as synced again, and pushes the rest, tombstones included.
  */
-async function forgetServerState(transaction: QueryBuilder): Promise<void> {
+async function resetServerState(transaction: QueryBuilder): Promise<void> {
   await transaction.update(accounts).set({ cursor: null });
   await transaction.update(photos).set({ remoteKey: null });
   await queueRows(transaction, ["synced", "failed"]);
 }
 
 export function startReconciliation(database: Database): Promise<void> {
-  return database.write("sync", forgetServerState);
+  return database.write("sync", resetServerState);
 }
 
 /** Drops what has meaning only in the previous account's backup, where it stays. */
@@ -49,7 +49,7 @@ export function startSession(store: Store, identity: Identity): Promise<void> {
       // The same address with a new subject is the same person on a server that lost the account.
       if (previous.email !== identity.email) await dropPreviousAccountRows(transaction);
       await transaction.update(accounts).set({ lastBackupAt: null });
-      await forgetServerState(transaction);
+      await resetServerState(transaction);
     }
     await queueRows(transaction, ["local"]);
   });

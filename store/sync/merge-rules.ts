@@ -7,22 +7,12 @@ import type {
 } from "@/model/sync-records";
 import type { SyncState } from "@/model/visit";
 import type { CustomShrineRow, PhotoRow, SavedShrineRow, VisitRow } from "@/store/user-tables";
+import { PHOTO_TOMBSTONE } from "@/store/visit-photos";
 
 // Each merge function returns the row to store, or undefined if there is nothing to store.
 // The server keeps its row on a tie, so a local row wins only if it is strictly newer.
 
 const SYNCED = { syncState: "synced", failureCause: null } as const;
-
-const EMPTY_PHOTO = {
-  sortIndex: 0,
-  width: 0,
-  height: 0,
-  takenAt: null,
-  isGoshuin: false,
-  hasLocalFile: false,
-  remoteKey: null,
-  updatedAt: 0,
-};
 
 /** Queues a row that is ahead of the server's copy. A failed row waits for a manual retry. */
 function queueRow<Row extends { syncState: SyncState }>(row: Row): Row {
@@ -57,7 +47,7 @@ export function mergeCustomShrine(
 /** A photo's tombstone is final: `updatedAt` decides only its order and its goshuin mark. */
 function mergePhoto(local: PhotoRow | undefined, remote: RemotePhoto): PhotoRow {
   // An unknown photo's tombstone is stored too, so that importing an archive cannot add the photo.
-  if (remote.deleted) return { ...EMPTY_PHOTO, ...remote, ...SYNCED };
+  if (remote.deleted) return { ...PHOTO_TOMBSTONE, ...remote, ...SYNCED };
   if (local && (local.deleted || isNewerVersion(local, remote))) {
     return queueRow({ ...local, remoteKey: remote.remoteKey });
   }

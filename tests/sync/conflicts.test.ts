@@ -209,3 +209,15 @@ test("saved and added shrines appear on, and go from, the other device", async (
 
   expect(await getCounts()).toMatchObject({ savedShrineCount: 0, customShrineCount: 0 });
 });
+
+test("a photo that is removed by the edit that revives its visit stays deleted", async () => {
+  const { deviceA, deviceB, id, photos } = await fixture.shareVisit(2);
+  const save = await openEditor(deviceB.store, id);
+  await deleteVisit(deviceA.store, id);
+  for (const device of [deviceA, deviceB]) await device.sync();
+
+  await save({ photos: [photos[1]!] }, [photos[0]!.id]);
+  await deviceB.sync();
+
+  expect(await listPhotoIds(deviceB.store, id)).toEqual([photos[1]!.id]);
+});

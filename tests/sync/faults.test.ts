@@ -49,7 +49,7 @@ describe("triggers", () => {
 
 describe("transient failures", () => {
   test.each([500, 503, 408, 200, "dropRequest", "dropReply"] as const)(
-    "the fault %s leaves the visit pending and schedules a retry",
+    "the fault %s leaves the visit pending, waiting for a retry",
     async (fault) => {
       const { lastBackupAt } = device.getStatus();
       fixture.failRequests("", fault);
@@ -59,7 +59,6 @@ describe("transient failures", () => {
       expect(device.getStatus()).toMatchObject({
         state: "waitingToRetry",
         interruption: "unreachable",
-        nextRetryAt: expect.any(Number),
         pendingCount: 1,
         lastBackupAt,
       });

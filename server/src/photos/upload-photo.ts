@@ -30,7 +30,7 @@ async function receivePhoto(
   return { fields, file, byteCount: upload.byteCount, size };
 }
 
-async function assertPhotoFits(
+async function assertPhotoAllowed(
   transaction: Transaction,
   config: Config,
   photo: ReceivedPhoto,
@@ -69,7 +69,7 @@ function commitPhoto(context: AppContext, photo: ReceivedPhoto): Promise<boolean
     const account = await lockAccount(transaction, accountId);
     const storedPhoto = await findPhoto(transaction, accountId, photo.fields.id);
     if (!storedPhoto) {
-      await assertPhotoFits(transaction, context.config, photo);
+      await assertPhotoAllowed(transaction, context.config, photo);
       const updatedAt = Date.parse(photo.fields.updatedAt);
       await insertPhoto(transaction, account, context.config, {
         ...photo.fields,

@@ -5,14 +5,14 @@ import { photoRecordSchema } from "../photos/photo-schemas.js";
 const MIN_VISIT_DATE = "1900-01-01";
 const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
 
-function getLatestDateOnEarth(): string {
+function getMaxVisitDate(): string {
   return new Date(Date.now() + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
 const visitDateSchema = z.iso
   .date()
   .refine(
-    (date) => date >= MIN_VISIT_DATE && date <= getLatestDateOnEarth(),
+    (date) => date >= MIN_VISIT_DATE && date <= getMaxVisitDate(),
     `Expected a date from ${MIN_VISIT_DATE} to today in UTC+14`,
   );
 

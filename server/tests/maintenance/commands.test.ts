@@ -74,7 +74,7 @@ describe("start-up", () => {
   });
 });
 
-test("rotating the epoch after a restore invalidates cursors and forgets missing photos", async () => {
+test("rotating the epoch after a restore invalidates cursors and prunes missing photos", async () => {
   const client = await server.signIn();
   const { visitId } = await client.createPhoto();
   await rm((await server.listPhotoFiles(client.subject))[0]);
@@ -82,7 +82,7 @@ test("rotating the epoch after a restore invalidates cursors and forgets missing
   const { cursor } = await client.pullAll();
 
   await runNodeProcess(
-    getCommandArguments("rotate-epoch", "--forget-missing-photos"),
+    getCommandArguments("rotate-epoch", "--prune-missing-photos"),
     server.variables,
   );
   expect((await client.pull(cursor)).body.code).toBe("cursor_invalid");

@@ -7,7 +7,7 @@ import { iterateAccountIds } from "./iterate-account-ids.js";
  * Deletes the rows of photos whose file is missing, and returns their number. No tombstone is left,
  * so devices upload those photos again once the epoch is rotated.
  */
-export async function forgetMissingPhotos({
+export async function pruneMissingPhotos({
   database,
   photoDirectory,
 }: AppContext): Promise<number> {
