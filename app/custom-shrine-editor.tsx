@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 
 import { CustomShrineEditorScreen } from "@/components/custom-shrine/custom-shrine-editor-screen";
 import { RecordScreen } from "@/components/ui/record-screen";
-import { useCustomShrineSeed } from "@/hooks/custom-shrine/use-custom-shrine-seed";
+import { useCustomShrineDefaults } from "@/hooks/custom-shrine/use-custom-shrine-defaults";
 
 export default function CustomShrineEditorRoute(): ReactElement {
-  const query = useCustomShrineSeed();
+  const query = useCustomShrineDefaults();
   return (
     <RecordScreen isModal query={query}>
-      {(seed) => <CustomShrineEditorScreen seed={seed} />}
+      {(defaults) => <CustomShrineEditorScreen defaults={defaults} />}
     </RecordScreen>
   );
 }

@@ -28,6 +28,13 @@ export type MapViewport = { center: Coordinates; bounds: Bounds; zoom: number };
 /** The zoom at which single buildings can be told apart. */
 export const STREET_ZOOM = 15;
 
+const CLUSTER_ZOOM_STEP = 2;
+
+/** Returns the camera that a press on `cluster` moves to from `viewport`. */
+export function createClusterCamera({ lat, lng }: ClusterMarker, viewport: MapViewport): MapCamera {
+  return { center: { lat, lng }, zoom: viewport.zoom + CLUSTER_ZOOM_STEP };
+}
+
 export function createShrineMarker(shrine: ShrineSummary, label: string): ShrineMarker {
   const unvisitedStatus = shrine.isSaved ? "saved" : "unvisited";
   const status = shrine.isVisited ? "visited" : unvisitedStatus;

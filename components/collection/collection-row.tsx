@@ -30,7 +30,7 @@ export function CollectionRow({ collection }: { collection: CollectionProgress }
             {t("progress.fraction", { visited, total })}
           </AppText>
         </View>
-        <ProgressBar label={name} fraction={calculateCompletedFraction(collection)} />
+        <ProgressBar fraction={calculateCompletedFraction(collection)} />
       </View>
       {countRemaining(collection) === 0 && <CompletionMark completion={collection} sealSize={48} />}
       <Icon name="chevron-right" color="textSecondary" />

@@ -13,18 +13,22 @@ import { TextField } from "@/components/ui/text-field";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import {
   useCustomShrineEditor,
-  type CustomShrineSeed,
+  type CustomShrineDefaults,
 } from "@/hooks/custom-shrine/use-custom-shrine-editor";
 import { useMapMarkers } from "@/hooks/map/use-map-markers";
 import { useViewport } from "@/hooks/map/use-viewport";
 import { MAX_CUSTOM_SHRINE_NAME_LENGTH, MIN_PIN_ZOOM } from "@/model/custom-shrine-form";
 
-export function CustomShrineEditorScreen({ seed }: { seed: CustomShrineSeed }): ReactElement {
+export function CustomShrineEditorScreen({
+  defaults,
+}: {
+  defaults: CustomShrineDefaults;
+}): ReactElement {
   const { t } = useTranslation();
-  const editor = useCustomShrineEditor(seed);
+  const editor = useCustomShrineEditor(defaults);
   const [viewport, setViewport] = useViewport();
   const { markers } = useMapMarkers(viewport, "all");
-  const isNew = seed.id === undefined;
+  const isNew = defaults.id === undefined;
   const { nameError, pinError } = editor;
   const errorValues = { limit: MAX_CUSTOM_SHRINE_NAME_LENGTH };
 
@@ -43,15 +47,15 @@ export function CustomShrineEditorScreen({ seed }: { seed: CustomShrineSeed }): 
         <TextField
           label={t("customShrine.name")}
           placeholder={t("customShrine.namePlaceholder")}
-          defaultValue={seed.name}
+          defaultValue={defaults.name}
           enterKeyHint="done"
           error={nameError && t(`customShrine.error.${nameError}`, errorValues)}
           onChangeText={editor.setName}
         />
         <View>
           <PinMap
-            initialPosition={seed.position}
-            markers={markers.filter((marker) => marker.id !== seed.id)}
+            initialPosition={defaults.position}
+            markers={markers.filter((marker) => marker.id !== defaults.id)}
             onViewportChange={(nextViewport) => {
               editor.movePin(nextViewport);
               setViewport(nextViewport);

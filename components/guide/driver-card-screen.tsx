@@ -20,7 +20,11 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
   const contentPadding = useContentPadding();
   const { title } = useShrineLabels(shrine);
   const address = useShrineAddress(shrine).japanese || `${shrine.lat}, ${shrine.lng}`;
-  const textProps = { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.centered };
+  const textProps = {
+    accessibilityLanguage: "ja",
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    style: styles.centered,
+  };
 
   return (
     <Screen>

@@ -36,7 +36,13 @@ export function GuideScreen(): ReactElement {
       ))}
       <Section title={t("guide.phrase.heading")}>
         <Card>
-          <AppText variant="title" color="accent" isMincho style={styles.centered}>
+          <AppText
+            accessibilityLanguage="ja"
+            variant="title"
+            color="accent"
+            isMincho
+            style={styles.centered}
+          >
             {t("guide.phrase.text")}
           </AppText>
           <AppText color="textSecondary" style={styles.centered}>

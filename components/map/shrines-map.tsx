@@ -24,7 +24,7 @@ export type ShrinesMapProps = {
 export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useUserLocation();
-  const { mapProps, problem, zoomInOn } = useShrinesMap(shrines);
+  const { mapProps, problem, expandCluster } = useShrinesMap(shrines);
   const [selectedId, setSelectedId] = useState<string>();
   const bottom = insets.bottom + EDGE_INSET;
 
@@ -38,7 +38,7 @@ export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
         userPosition={position}
         contentInsets={{ top: EDGE_INSET, left: EDGE_INSET, right: EDGE_INSET, bottom }}
         onMarkerPress={(marker) =>
-          marker.kind === "cluster" ? zoomInOn(marker) : setSelectedId(marker.id)
+          marker.kind === "cluster" ? expandCluster(marker) : setSelectedId(marker.id)
         }
         onMapPress={() => setSelectedId(undefined)}
       />

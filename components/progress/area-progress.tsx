@@ -38,7 +38,7 @@ export function AreaProgress({ area }: AreaProgressProps): ReactElement {
         </AppText>
         <AppText variant="captionStrong">{formatCompletionRate(area)}</AppText>
       </View>
-      <ProgressBar label={name} fraction={calculateCompletedFraction(area)} />
+      <ProgressBar fraction={calculateCompletedFraction(area)} />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function ShrineTopBar({ shrine, actions, isOverCover }: ShrineTopBarProps
       style={[
         styles.bar,
         { paddingTop: insets.top + SPACING.sm },
-        !isOverCover && { backgroundColor: colors.background },
+        isOverCover ? styles.transparent : { backgroundColor: colors.background },
       ]}
     >
       <IconButton
@@ -48,15 +48,18 @@ export function ShrineTopBar({ shrine, actions, isOverCover }: ShrineTopBarProps
         label={t("common.back")}
         onPress={goBack}
       />
-      <AppText
-        variant="headline"
-        isMincho={labels.isTitleJapanese}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {isOverCover ? "" : labels.title}
-      </AppText>
+      <View style={styles.title}>
+        {!isOverCover && (
+          <AppText
+            variant="headline"
+            isMincho={labels.isTitleJapanese}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {labels.title}
+          </AppText>
+        )}
+      </View>
       {shrine.origin !== "unlisted" && (
         <IconButton
           isFloating={isOverCover}
@@ -106,5 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
   },
-  title: { flex: 1 },
+  // A drag that starts between the buttons scrolls the page underneath.
+  transparent: { pointerEvents: "box-none" },
+  title: { flex: 1, pointerEvents: "none" },
 });

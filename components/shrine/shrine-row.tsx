@@ -52,7 +52,7 @@ export function ShrineRow({
         <View style={[styles.status, isTextLarge && styles.stackedStatus]}>
           <View style={styles.distanceLine}>
             {shrine.isSaved && (
-              <View role="img" aria-label={t("shrine.saved")}>
+              <View accessible role="img" aria-label={t("shrine.saved")}>
                 <Icon name="bookmark" size={16} color="saved" />
               </View>
             )}

@@ -1,45 +1,30 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon, type IconName } from "@/components/ui/icon";
-import { ToriiIcon } from "@/components/ui/torii-icon";
-import { RADIUS, SPACING } from "@/constants/theme";
-import { useColors } from "@/hooks/use-theme";
+import { StateHeading, type StateHeadingProps } from "@/components/ui/state-heading";
+import { SPACING } from "@/constants/theme";
 
-type EmptyStateProps = {
-  title: string;
-  message: string;
-  /** Replaces the torii. */
-  icon?: IconName;
+/** The least window height, in points at the default text size, that fits the large icon. */
+const MIN_LARGE_ICON_HEIGHT = 700;
+
+type EmptyStateProps = StateHeadingProps & {
   /** The buttons that say what to do next. */
   children?: ReactNode;
 };
 
 /** Fills the rest of a screen, and scrolls when large text needs it. */
-export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
-  const colors = useColors();
+export function EmptyState({ children, ...headingProps }: EmptyStateProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const circleSize = height / fontScale < MIN_LARGE_ICON_HEIGHT ? 64 : 120;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
     >
-      <View style={[styles.emblem, { backgroundColor: colors.accentTint }]}>
-        {icon ? (
-          <Icon name={icon} size={52} color="accent" />
-        ) : (
-          <ToriiIcon size={64} color="accent" />
-        )}
-      </View>
-      <AppText role="heading" variant="title" style={styles.text}>
-        {title}
-      </AppText>
-      <AppText color="textSecondary" style={styles.text}>
-        {message}
-      </AppText>
+      <StateHeading {...headingProps} circleSize={circleSize} />
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
@@ -50,17 +35,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.sm,
-    padding: SPACING.xl,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
   },
-  emblem: {
-    width: 120,
-    height: 120,
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: SPACING.md,
-    borderRadius: RADIUS.pill,
-  },
-  text: { maxWidth: 320, textAlign: "center" },
-  actions: { maxWidth: "100%", gap: SPACING.sm, marginTop: SPACING.md },
+  actions: { maxWidth: "100%", gap: SPACING.sm },
 });

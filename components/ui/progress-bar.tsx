@@ -9,7 +9,8 @@ const BAR_HEIGHT = 5;
 const GROWTH_DURATION_MS = 450;
 
 type ProgressBarProps = {
-  label: string;
+  /** Omit it inside a control whose text has the same figures: screen readers then skip the bar. */
+  label?: string;
   /** From 0 to 1. */
   fraction: number;
 };
@@ -26,7 +27,8 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
 
   return (
     <View
-      accessible
+      accessible={label !== undefined}
+      aria-hidden={label === undefined}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -45,7 +45,7 @@ export function SearchField({
         cursorColor={colors.accent}
         autoFocus={autoFocus}
         autoCapitalize="none"
-        spellCheck={false}
+        autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={1.3}
         onChangeText={onChangeText}

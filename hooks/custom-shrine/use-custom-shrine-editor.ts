@@ -21,7 +21,7 @@ import { createCustomShrineId, saveCustomShrine } from "@/store/custom-shrines";
 const MIN_PIN_MOVE_METRES = 5;
 
 /** `id` is absent for a new shrine. */
-export type CustomShrineSeed = { id?: string; name: string; position: Coordinates | null };
+export type CustomShrineDefaults = { id?: string; name: string; position: Coordinates | null };
 
 type CustomShrineEditor = {
   nameError: CustomShrineErrorCode | undefined;
@@ -34,15 +34,15 @@ type CustomShrineEditor = {
   openShrine(shrineId: string): void;
 };
 
-export function useCustomShrineEditor(seed: CustomShrineSeed): CustomShrineEditor {
+export function useCustomShrineEditor(defaults: CustomShrineDefaults): CustomShrineEditor {
   const { store } = useRuntime();
   const router = useRouter();
   const goBack = useGoBack();
-  const [id] = useState(() => seed.id ?? createCustomShrineId(store));
+  const [id] = useState(() => defaults.id ?? createCustomShrineId(store));
   const [destinationId, setDestinationId] = useState<string | null>(null);
   const { control, handleSubmit, setError } = useForm<CustomShrineForm>({
     resolver: zodResolver(customShrineFormSchema),
-    defaultValues: { name: seed.name, pin: { lat: 0, lng: 0, zoom: 0, ...seed.position } },
+    defaultValues: { name: defaults.name, pin: { lat: 0, lng: 0, zoom: 0, ...defaults.position } },
   });
   const name = useController({ control, name: "name" });
   const pin = useController({ control, name: "pin" });
@@ -60,13 +60,13 @@ export function useCustomShrineEditor(seed: CustomShrineSeed): CustomShrineEdito
   });
 
   const isPinMoved =
-    seed.position !== null &&
-    calculateDistance(seed.position, pin.field.value) > MIN_PIN_MOVE_METRES;
+    defaults.position !== null &&
+    calculateDistance(defaults.position, pin.field.value) > MIN_PIN_MOVE_METRES;
   useDiscardGuard(destinationId === null && (name.fieldState.isDirty || isPinMoved));
 
   // Navigation waits for a render, which switches the discard guard off.
   const leaveEditor = useEffectEvent((shrineId: string) => {
-    if (shrineId === seed.id) return goBack();
+    if (shrineId === defaults.id) return goBack();
     // A page pushed while a modal is open would be shown as a modal too.
     if (router.canDismiss()) router.dismissAll();
     router.push(`/shrine/${shrineId}`);

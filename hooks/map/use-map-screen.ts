@@ -5,11 +5,9 @@ import { useMapCamera } from "@/hooks/map/use-map-camera";
 import { useMapMarkers } from "@/hooks/map/use-map-markers";
 import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
 import { useViewport } from "@/hooks/map/use-viewport";
-import type { MapCamera, MapMarker, MapViewport } from "@/model/map";
+import { createClusterCamera, type MapCamera, type MapMarker, type MapViewport } from "@/model/map";
 import type { VisitedFilter } from "@/model/shrine";
 import type { MapLoadState } from "@/platform/views";
-
-const CLUSTER_ZOOM_STEP = 2;
 
 export type MapScreenState = {
   camera: MapCamera;
@@ -62,10 +60,7 @@ export function useMapScreen(): MapScreenState {
     },
     pressMarker(marker) {
       setSelectedShrineId(marker.kind === "shrine" ? marker.id : undefined);
-      if (marker.kind === "cluster" && viewport) {
-        const center = { lat: marker.lat, lng: marker.lng };
-        setCamera({ center, zoom: viewport.zoom + CLUSTER_ZOOM_STEP });
-      }
+      if (marker.kind === "cluster" && viewport) setCamera(createClusterCamera(marker, viewport));
     },
     clearSelection: () => setSelectedShrineId(undefined),
     showNearby() {

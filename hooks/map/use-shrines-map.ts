@@ -3,19 +3,18 @@ import { useState } from "react";
 import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
 import { useViewport } from "@/hooks/map/use-viewport";
 import { useLanguage } from "@/hooks/use-language";
-import { calculateEnclosingBounds, type Coordinates } from "@/model/geo";
-import type { MapCamera } from "@/model/map";
+import { calculateEnclosingBounds } from "@/model/geo";
+import { createClusterCamera, type ClusterMarker, type MapCamera } from "@/model/map";
 import type { ShrineSummary } from "@/model/shrine";
 import { arrangeShrineMarkers } from "@/model/shrine-markers";
 import type { MapViewProps } from "@/platform/views";
 
 const MIN_MARGIN_METRES = 500;
-const CLUSTER_ZOOM_STEP = 2;
 
 type ShrinesMapState = {
   mapProps: Pick<MapViewProps, "camera" | "markers" | "onViewportChange" | "onLoadStateChange">;
   problem: MapProblem | null;
-  zoomInOn(center: Coordinates): void;
+  expandCluster(cluster: ClusterMarker): void;
 };
 
 /** The state of a map that opens on all of `shrines`. */
@@ -34,8 +33,8 @@ export function useShrinesMap(shrines: ShrineSummary[]): ShrinesMapState {
       onLoadStateChange: setLoadState,
     },
     problem,
-    zoomInOn({ lat, lng }) {
-      if (viewport) setCamera({ center: { lat, lng }, zoom: viewport.zoom + CLUSTER_ZOOM_STEP });
+    expandCluster(cluster) {
+      if (viewport) setCamera(createClusterCamera(cluster, viewport));
     },
   };
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { z } from "zod";
 
-import type { CustomShrineSeed } from "@/hooks/custom-shrine/use-custom-shrine-editor";
+import type { CustomShrineDefaults } from "@/hooks/custom-shrine/use-custom-shrine-editor";
 import { useUserLocation } from "@/hooks/location/use-user-location";
 import { useStoreQuery } from "@/hooks/use-store-query";
 import { isNearJapan } from "@/model/geo";
@@ -12,15 +12,15 @@ const positionSchema = z
   .object({ lat: z.coerce.number(), lng: z.coerce.number() })
   .refine(isNearJapan);
 
-/** The editor's first values, from its route. Null when `shrineId` is not one of the user's. */
-export function useCustomShrineSeed(): UseQueryResult<CustomShrineSeed | null> {
+/** The editor's initial values, from its route. Null when `shrineId` is not one of the user's. */
+export function useCustomShrineDefaults(): UseQueryResult<CustomShrineDefaults | null> {
   const params = useLocalSearchParams<{ shrineId?: string; name?: string }>();
   const { position: userPosition, status } = useUserLocation();
   const routePosition = positionSchema.safeParse(params).data;
   const needsUserPosition = params.shrineId === undefined && routePosition === undefined;
 
   return useStoreQuery(
-    ["customShrineSeed", params],
+    ["customShrineDefaults", params],
     async (reader) => {
       if (params.shrineId === undefined) {
         const position = routePosition ?? positionSchema.safeParse(userPosition).data;
