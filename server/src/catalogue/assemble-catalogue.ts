@@ -1,6 +1,6 @@
 import type { Catalogue, Shrine } from "./catalogue-schema.js";
 import type { CuratedData, FeaturedShrine } from "./curated/curated-schema.js";
-import { foldVariants } from "./names/fold-name.js";
+import { createTraditionMatcher } from "./names/match-tradition.js";
 import { PREFECTURES, REGIONS } from "./prefectures.js";
 
 export type ShrineDraft = Omit<Shrine, "updatedAt">;
@@ -16,7 +16,11 @@ const ATTRIBUTIONS = {
     "© OpenStreetMap contributors (ODbL); Wikidata (CC0); Geolonia japanese-addresses (CC BY 4.0); readings derived with KANJIDIC (EDRDG, CC BY-SA). Featured shrines: Yashiro (model-written).",
 };
 
-export function convertFeaturedShrine({ sourceIds, ...shrine }: FeaturedShrine): ShrineDraft {
+export function convertFeaturedShrine({
+  sourceIds,
+  isFoundingYearUnknown,
+  ...shrine
+}: FeaturedShrine): ShrineDraft {
   const aliases = shrine.aliases.length > 0 ? shrine.aliases : undefined;
   return { ...shrine, aliases, phone: shrine.phone ?? null };
 }
@@ -34,16 +38,13 @@ export function assembleCatalogue(
   const deityNames = new Map(
     curated.deities.flatMap(({ nameJa, variants }) => variants.map((name) => [name, nameJa])),
   );
-  const traditionPatterns = curated.traditions.flatMap(({ id, namePatterns }) =>
-    namePatterns.map((pattern) => ({ id, pattern: foldVariants(pattern) })),
-  );
+  const findTraditionId = createTraditionMatcher(curated.traditions);
 
   function linkGlossaries(shrine: ShrineDraft): ShrineDraft {
-    const name = foldVariants(shrine.name);
     return {
       ...shrine,
       deities: [...new Set(shrine.deities.map((deity) => deityNames.get(deity) ?? deity))],
-      traditionId: traditionPatterns.find(({ pattern }) => name.includes(pattern))?.id,
+      traditionId: findTraditionId(shrine.name),
     };
   }
 

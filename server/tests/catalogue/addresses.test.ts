@@ -77,6 +77,25 @@ it("places an item by an element that is nearer than any town", () => {
   expect(shrine.prefectureCode).toBe(26);
 });
 
+it.each([
+  ["豊岡市", "トヨオカシ", "TOYOKA SHI", "Toyooka"],
+  ["勝浦市", "カツウラシ", "KATSURA SHI", "Katsuura"],
+  ["遠野市", "トオノシ", "TONO SHI", "Tono"],
+  ["青梅市", "オウメシ", "OME SHI", "Ome"],
+])(
+  "keeps the vowels of two characters apart in %s",
+  (municipality, municipalityKana, municipalityRomaji, expectedName) => {
+    const town = createTown({ municipality, municipalityKana, municipalityRomaji });
+    const { shrines } = buildFromRecords([createRecord("osm-n1", "八幡神社")], { towns: [town] });
+    expect(shrines[0].municipalityEn).toBe(expectedName);
+  },
+);
+
+it("locates a shrine on an island that the town list lacks", () => {
+  const fields = { prefectureCode: 13, lat: 34.52, lng: 139.28 };
+  expect(buildShrine(createRecord("osm-n1", "八幡神社", 0, fields)).address).toBe("東京都利島村");
+});
+
 it("omits an item outside Japan", () => {
   expect(buildShrine(createRecord("wd-Q1", "八幡神社", 45_000))).toBeUndefined();
 });

@@ -28,6 +28,8 @@ describe("parseLabel", () => {
     "青空神社」",
     "青空　神社",
     "郷社青空神社",
+    "山川城址・青空神社",
+    "青空神社神社",
     "山川神宮摂社青空神社",
   ])("drops the note in %s", (label) => {
     expect(parseLabel(label)).toMatchObject({ name: "青空神社", aliases: [] });
@@ -43,23 +45,39 @@ describe("parseLabel", () => {
     "青空神社社務所兼拝殿",
     "青空神社一の鳥居",
     "青空神社宝物館",
+    "青空神社事代主神",
   ])("reads %s as a building of its shrine", (label) => {
     expect(parseLabel(label)).toMatchObject({ kind: "building", name: "青空神社" });
   });
 
-  it.each(["", "本殿", "手水舎", "神社", "祠", "Shinto shrine", "青空山", "Q123"])(
-    "finds no shrine name in '%s'",
-    (label) => {
-      expect(parseLabel(label)).toMatchObject({ kind: "unnamed", name: "" });
-    },
-  );
+  it.each([
+    "",
+    "本殿",
+    "手水舎",
+    "神社",
+    "祠",
+    "Shinto shrine",
+    "青空山",
+    "Q123",
+    "寺社",
+    "村社",
+    "○山神社",
+  ])("finds no shrine name in '%s'", (label) => {
+    expect(parseLabel(label)).toMatchObject({ kind: "unnamed", name: "" });
+  });
 
-  it.each(["青空寺", "青空古墳", "青空親王御陵", "青空観音堂", "青空神社跡", "青空神社御旅所"])(
-    "reads %s as something other than a shrine",
-    (label) => {
-      expect(parseLabel(label).kind).toBe("other");
-    },
-  );
+  it.each([
+    "青空寺",
+    "青空古墳",
+    "青空親王御陵",
+    "青空観音堂",
+    "青空神社跡",
+    "青空神社御旅所",
+    "青空神社奉拝所",
+    "お不動様",
+  ])("reads %s as something other than a shrine", (label) => {
+    expect(parseLabel(label).kind).toBe("other");
+  });
 
   it.each(["寺山神社", "青空稲荷大明神", "青空弁財天", "青空大社東京分祠", "青空神社奥の院"])(
     "accepts %s as a shrine",

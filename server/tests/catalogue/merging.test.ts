@@ -31,6 +31,30 @@ describe("merging records", () => {
     ]);
   });
 
+  it("merges a rare name that the other source spells with one different character", () => {
+    const names = listNames(
+      createRecord("osm-n1", "青空照崎神社"),
+      createRecord("wd-Q1", "青空照先神社", 20),
+    );
+    expect(names).toEqual(["青空照崎神社"]);
+  });
+
+  it("keeps apart two elements whose names differ by one character", () => {
+    const names = listNames(
+      createRecord("osm-n1", "青空彦神社"),
+      createRecord("osm-n2", "青空姫神社", 20),
+    );
+    expect(names).toHaveLength(2);
+  });
+
+  it("merges an adjacent record whose name extends the shrine's", () => {
+    const names = listNames(
+      createRecord("osm-n1", "青空神社"),
+      createRecord("osm-n2", "青空神社本宮", 30),
+    );
+    expect(names).toEqual(["青空神社"]);
+  });
+
   it("keeps two namesakes in adjacent hamlets apart", () => {
     const names = listNames(
       createRecord("osm-n1", "八幡神社"),

@@ -73,15 +73,20 @@ describe("Overpass replies", () => {
 });
 
 describe("Wikidata replies", () => {
+  it("takes a round inception for a century, which is no founding year", () => {
+    const row = { item: "Q1", coordinate: "Point(135.5 34.5)", inception: "0900-01-01T00:00:00Z" };
+    expect(parseWikidataShrines(createSparqlReply([row]))[0].foundingYear).toBeUndefined();
+  });
+
   it("makes one record of an item's repeated rows, whatever their order", () => {
     const item = { item: "Q1", itemLabel: "青空神社", coordinate: "Point(135.5 34.5)" };
     const rows = [
-      { ...item, inception: "1900-01-01T00:00:00Z", website: "https://b.example/" },
-      { ...item, inception: "0800-01-01T00:00:00Z", website: "https://a.example/" },
+      { ...item, inception: "1901-01-01T00:00:00Z", website: "https://b.example/" },
+      { ...item, inception: "0807-01-01T00:00:00Z", website: "https://a.example/" },
     ];
     const records = parseWikidataShrines(createSparqlReply(rows));
     expect(records).toMatchObject([
-      { sourceId: "wd-Q1", lat: 34.5, lng: 135.5, foundingYear: 800 },
+      { sourceId: "wd-Q1", lat: 34.5, lng: 135.5, foundingYear: 807 },
     ]);
     expect(parseWikidataShrines(createSparqlReply(rows.reverse()))).toEqual(records);
   });

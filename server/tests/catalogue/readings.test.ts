@@ -25,6 +25,13 @@ describe("known readings", () => {
     expect(parseKnownReading("山川青空香取神社", "かとりじんじゃ")).toBeUndefined();
   });
 
+  it.each([
+    ["天王社", "てんのうじんじゃ"],
+    ["青空天神社", "あおぞらてんじんじんじゃ"],
+  ])("rejects a designation that %s lacks", (name, text) => {
+    expect(parseKnownReading(name, text)).toBeUndefined();
+  });
+
   it("is not marked as derived", () => {
     const record = createRecord("osm-n1", "青空神社", 0, { readings: ["せいくうじんじゃ"] });
     const [shrine] = buildFromRecords([record]).shrines;
@@ -44,6 +51,11 @@ describe("derived readings", () => {
       nameEn: "Yamakawa Hachiman Jinja",
       isReadingDerived: true,
     });
+  });
+
+  it("reads a deity's name that no dictionary reading gives", () => {
+    const [shrine] = buildFromRecords([createRecord("osm-n1", "海津見神社")]).shrines;
+    expect(shrine.nameReading).toBe("わたつみじんじゃ");
   });
 
   const towns = [
@@ -106,6 +118,11 @@ describe("romanizeName", () => {
     ["橋本太神宮", "はしもとだいじんぐう", "Hashimoto Daijingu"],
     ["氷川社", "ひかわしゃ", "Hikawasha"],
     ["水神社", "すいじんしゃ", "Suijinsha"],
+    ["晴明神社", "せいめいじんじゃ", "Seimei Jinja"],
+    ["青空明神社", "あおぞらみょうじんじゃ", "Aozora Myojinja"],
+    ["糺神社", "ただすじんじゃ", "Tadasu Jinja"],
+    ["青空稲荷堂", "あおぞらいなりどう", "Aozora Inarido"],
+    ["諏訪部神社", "すわべじんじゃ", "Suwabe Jinja"],
     ["しょうぶ神社", "しょうぶじんじゃ", "Shobu Jinja"],
     ["八甲田神社奥宮", "はっこうだじんじゃおくみや", "Hakkoda Jinja Okumiya"],
     ["熊野神社・稲荷神社", "くまのじんじゃいなりじんじゃ", "Kumano Jinja Inari Jinja"],

@@ -30,6 +30,10 @@ const featuredShrineSchema = z.strictObject({
   id: z.string().regex(/^[a-z]+(-[a-z]+)*$/),
   prominence: z.int().min(50).max(100),
   phone: z.string().optional(),
+  /** A `nameJa` of the ranks, for a shrine whose rank the sources lack or misstate. */
+  rank: z.string().optional(),
+  /** Discards the sources' year, which is that of a rebuilding or a move. */
+  isFoundingYearUnknown: z.literal(true).optional(),
   /** Source records of this shrine that a match by name and distance would miss. */
   sourceIds: z.array(z.string()).optional(),
 });
@@ -40,7 +44,7 @@ const curatedDeitySchema = deitySchema.extend({
 });
 
 const curatedTraditionSchema = traditionSchema.extend({
-  /** Substrings of shrine names. When several traditions match, the first in the list applies. */
+  /** Substrings of shrine names; see `createTraditionMatcher`. */
   namePatterns: z.array(z.string().min(1)).min(1),
 });
 

@@ -10,6 +10,7 @@ import {
 import { Gazetteer } from "./gazetteer.js";
 import { groupRecords } from "./group-records.js";
 import { listFeaturedWarnings, matchFeaturedShrines } from "./match-featured.js";
+import { MISSING_TOWNS } from "./missing-towns.js";
 import { nameRecords } from "./name-records.js";
 import { readShrineName, trainReadingModel } from "./read-name.js";
 
@@ -36,7 +37,7 @@ export function buildShrines(
   }
 
   reportProgress(`Finding addresses and readings for ${matches.unmatchedGroups.length} shrines`);
-  const gazetteer = new Gazetteer(towns, records);
+  const gazetteer = new Gazetteer([...towns, ...MISSING_TOWNS], records);
   const otherShrines = matches.unmatchedGroups.flatMap((group) => {
     const position = getGroupPosition(group);
     const address = gazetteer.findAddress(position, group);

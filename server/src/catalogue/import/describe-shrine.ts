@@ -21,6 +21,9 @@ type SourcedFacts = Pick<ShrineDraft, "deities" | "rank" | "foundingYear" | "web
 /** About one metre. */
 const COORDINATE_DECIMALS = 5;
 
+/** Wikidata's deity values include titles, organizations, provinces and head shrines. */
+const NON_DEITY_LABEL = /^.$|(?:[社宮国]|[一二三四五]位|大臣|家老|戦没|法人|新聞|書紀)$/;
+
 /** OpenStreetMap is traced from imagery; Wikidata's coordinates are often rounded. */
 export function getGroupPosition(group: RecordGroup): Position {
   const { lat, lng } =
@@ -38,7 +41,8 @@ function collectFacts(records: NamedRecord[], curated: CuratedData): SourcedFact
     deities: records
       .flatMap((record) => record.deities)
       .filter(hasJapaneseScript)
-      .map((deity) => deity.replace(/\s*[(（].*/, "")),
+      .map((deity) => deity.replace(/\s*[(（].*/, ""))
+      .filter((deity) => !NON_DEITY_LABEL.test(deity)),
     rank: curated.ranks.find(({ nameJa }) => ranks.includes(nameJa))?.nameJa,
     foundingYear: records.find((record) => record.foundingYear)?.foundingYear,
     website: records.find((record) => record.website)?.website,
@@ -98,6 +102,7 @@ export function describeFeaturedShrine(
     ...facts,
     ...shrine,
     aliases: aliases.length > 0 ? [...new Set(aliases)] : undefined,
+    foundingYear: featuredShrine.isFoundingYearUnknown ? undefined : facts.foundingYear,
     phone: shrine.phone ?? facts.phone,
     sourceIds: records.map((record) => record.sourceId),
     featuredId: id,

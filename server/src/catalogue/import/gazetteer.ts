@@ -1,6 +1,7 @@
 import type { Shrine } from "../catalogue-schema.js";
 import { PREFECTURES } from "../prefectures.js";
-import { capitalizeWords } from "../readings/romanize-name.js";
+import { katakanaToHiragana } from "../readings/known-reading.js";
+import { capitalizeWords, restoreVowels } from "../readings/romanize-name.js";
 import type { Town } from "../sources/parse-towns.js";
 import type { SourceRecord } from "../sources/source-record.js";
 import { SpatialIndex, type Position } from "./spatial-index.js";
@@ -32,15 +33,18 @@ function removeCounty(town: Town): string {
     : town.municipality;
 }
 
-function createMunicipalityNames(town: Town): MunicipalityNames {
-  const name = removeCounty(town);
-  return { fullName: town.municipality, name, cityName: name.replace(/(?<=市).+区$/, "") };
+/** "KYOTO SHI FUSHIMI KU" gives ["Fushimi", "Kyoto"]; "IBO GUN TAISHI CHO" gives ["Taishi"]. */
+function listEnglishNames(town: Town): string[] {
+  const words = town.municipalityRomaji.replace(/^\S+ GUN /, "").split(" ");
+  const names = words.filter((_, index) => index % 2 === 0).reverse();
+  const reading = katakanaToHiragana(town.municipalityKana);
+  return restoreVowels(names, town.municipality, reading).map(capitalizeWords);
 }
 
-/** "KYOTO SHI FUSHIMI KU" gives ["Fushimi", "Kyoto"]; "IBO GUN TAISHI CHO" gives ["Taishi"]. */
-function listMunicipalityNames(town: Town): string[] {
-  const words = capitalizeWords(town.municipalityRomaji.replace(/^\S+ GUN /, "")).split(" ");
-  return words.filter((_, index) => index % 2 === 0).reverse();
+function createMunicipalityNames(town: Town): MunicipalityNames {
+  const name = removeCounty(town);
+  const cityName = name.replace(/(?<=市).+区$/, "");
+  return { fullName: town.municipality, name, cityName };
 }
 
 /** Returns what follows the municipality in a source's address, if it names a town. */
@@ -58,6 +62,7 @@ function getLocalAddress(address: string, town: Town): string | undefined {
 export class Gazetteer {
   readonly #townIndex: SpatialIndex<Town>;
   readonly #municipalities: MunicipalityNames[];
+  readonly #englishNamesByMunicipality: Map<string, string[]>;
   readonly #prefectureIndex: SpatialIndex<Position & { prefectureCode?: number }>;
 
   /** Elements have an exact prefecture, so they mark borders and islands that have no town. */
@@ -65,6 +70,9 @@ export class Gazetteer {
     this.#townIndex = new SpatialIndex(towns);
     const townsByMunicipality = new Map(towns.map((town) => [town.municipality, town]));
     this.#municipalities = [...townsByMunicipality.values()].map(createMunicipalityNames);
+    this.#englishNamesByMunicipality = new Map(
+      Array.from(townsByMunicipality, ([name, town]) => [name, listEnglishNames(town)]),
+    );
     const elements = records.filter((record) => record.prefectureCode !== undefined);
     this.#prefectureIndex = new SpatialIndex([...towns, ...elements]);
   }
@@ -83,7 +91,7 @@ export class Gazetteer {
     const town = localAddress ? this.#findStatedTown(position, localAddress) : nearestTown;
     const { prefectureCode, municipality } = nearestTown;
     const prefectureName = PREFECTURES[prefectureCode - 1]?.nameJa;
-    const municipalityNames = listMunicipalityNames(nearestTown);
+    const municipalityNames = this.#englishNamesByMunicipality.get(municipality) ?? [];
     const townNames = town?.romaji ? [capitalizeWords(town.romaji)] : [];
     return {
       prefectureCode,

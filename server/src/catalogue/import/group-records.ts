@@ -1,3 +1,4 @@
+import { distance as calculateEditDistance } from "fastest-levenshtein";
 import { hasJapaneseScript } from "../names/parse-label.js";
 import type { NamedRecord } from "./name-records.js";
 import { calculateDistanceMetres, SpatialIndex } from "./spatial-index.js";
@@ -7,6 +8,7 @@ export type RecordGroup = [NamedRecord, ...NamedRecord[]];
 
 /** The greatest distances in metres at which two records are taken for one shrine. */
 const MERGE_RADIUS = {
+  misspelledName: 40,
   latinName: 50,
   similarName: 100,
   sameNameInOsm: 150,
@@ -51,6 +53,15 @@ export function areStemsSimilar(firstStem: string, secondStem: string): boolean 
   );
 }
 
+/** True for 小野照崎神社 in one source and 小野照先神社 in the other. */
+function isMisspelling(record: NamedRecord, leader: NamedRecord): boolean {
+  return (
+    record.origin !== leader.origin &&
+    Math.min(record.stemKey.length, leader.stemKey.length) >= 2 &&
+    calculateEditDistance(record.stemKey, leader.stemKey) === 1
+  );
+}
+
 function getSameNameRadius(record: NamedRecord, other: NamedRecord, isNameRare: boolean): number {
   if (record.articleTitle && other.articleTitle && record.articleTitle !== other.articleTitle) {
     return MERGE_RADIUS.similarName;
@@ -78,9 +89,13 @@ function getMergeRadius(
   // Only the leader's name counts, or 稲荷神社 would chain 丸山稲荷神社 to 福徳稲荷神社.
   const isSimilar =
     areStemsSimilar(record.stemKey, leader.stemKey) ||
+    record.nameKey.startsWith(leader.nameKey) ||
+    leader.name.split("・").includes(record.name) ||
     record.aliases.includes(leader.name) ||
     leader.aliases.includes(record.name);
-  return isSimilar ? MERGE_RADIUS.similarName : -Infinity;
+  if (isSimilar) return MERGE_RADIUS.similarName;
+  // A common name is no misspelling: 八坂神社 and 八幡神社 can share a precinct.
+  return isNameRare && isMisspelling(record, leader) ? MERGE_RADIUS.misspelledName : -Infinity;
 }
 
 /** Some elements are tagged with the item of a distant namesake or of their head shrine. */

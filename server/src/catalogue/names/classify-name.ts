@@ -15,13 +15,16 @@ const BUILDING_SUFFIX =
 const NAME_BEFORE_SUFFIX = /^.+?(?:神社|神宮|大社|八幡宮|天満宮)/;
 
 const GENERIC_NAME =
-  /^(小?神社|お?宮|お?社|[小石]?祠|ほこら|大?明神|神様|氏神様?|屋敷神|[摂末]社|境内社|[東西]?本宮|[奥里]宮|[本奥]社|(shinto |small )?shrine|jinja|無名.*|名称不明.*)$/i;
+  /^(小?神社|お?宮|お?社|[小石]?祠|ほこら|大?明神|神様|氏神様?|寺社|[郷村県]社|御本尊|屋敷神|[摂末]社|境内社|[東西]?本宮|[奥里]宮|[本奥]社|(shinto |small )?shrine|jinja|無名.*|名称不明.*)$/i;
 
 const OTHER_NAME =
-  /(寺|会社|古墳|[陵墓廟碑像跡址趾]|跡地|[旧古]社地|廟所|旅所|遥拝[所殿]|駐車場|参道|入口|観音堂?|観世音|地蔵[尊堂]?|菩薩|如来|不動[尊堂]?|明王|道場|[本支]部)$|^廃|^..十社$|^旧.*地$|合祀/;
+  /(寺|会社|古墳|[陵墓廟碑像跡址趾]|跡地|[旧古]社地|廟所|旅所|遥拝殿|[遥参奉礼逢]拝所|駐車場|参道|入口|観音堂?|観世音|地蔵[尊堂]?|菩薩|如来|不動(?:[尊堂様]|さん)?|虚空蔵尊|明王|道場|[本支]部)$|^廃|^..十社$|^旧.*地$|合祀/;
 
 /** A deity after the designation is a note: 住吉神社底筒男命. */
-const NAME_WITH_DEITY = /神社.+[命尊]$/;
+const NAME_WITH_DEITY = /神社.+[命尊神]$/;
+
+/** Mappers write these for characters that they cannot read or type: ○山神社. */
+const PLACEHOLDER = /[○□■〓?…]|\.\./;
 
 const SHRINE_ENDING =
   /([社宮神命尊祠戎様]|権現堂?|稲荷[山堂閣]?|八幡|神明|山王|天[王皇]|王子|[竜神]王|弁[財才]?天[女堂]?|大六天|尊天|金[比毘]羅|恵比[寿須]|鎮守|御岳|拝所|合殿|いなり|えびす|じんじゃ|さま|さん)$/;
@@ -35,7 +38,9 @@ export function isShrineName(name: string): boolean {
   const foldedName = foldVariants(name);
   return (
     [SHRINE_ENDING, BRANCH_NAME, LATIN_SHRINE_ENDING].some((pattern) => pattern.test(foldedName)) &&
-    ![GENERIC_NAME, OTHER_NAME, NAME_WITH_DEITY].some((pattern) => pattern.test(foldedName))
+    ![GENERIC_NAME, OTHER_NAME, NAME_WITH_DEITY, PLACEHOLDER].some((pattern) =>
+      pattern.test(foldedName),
+    )
   );
 }
 

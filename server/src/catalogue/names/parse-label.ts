@@ -19,8 +19,9 @@ const JAPANESE_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana
 const KANA_TEXT = /^[ぁ-ゖァ-ヶー\s]+$/;
 /** Three or more small shrines on one point; the first names the entry. */
 const SHRINE_LIST = /神社.+神社.+神社/;
-/** A rank, a heritage status, or the head shrine in 熱田神宮摂社上知我麻神社. */
-const STATUS_PREFIX = /^(?:.*(?:文化財|境内社|[摂末]社|境内)|[郷村県]社|式内社?)(?=.{2,}[社宮]$)/;
+/** A rank, a heritage status, the head shrine in 熱田神宮摂社上知我麻神社, or the site in 山川城址・青空神社. */
+const STATUS_PREFIX =
+  /^(?:.*(?:文化財|境内社|[摂末]社|境内)|旧?[郷村県縣]社・?|式内社?|.+[跡址寺庵]・)(?=.{2,}[社宮]$)/;
 /** These tell apart the sites of one shrine, so they stay in the name. */
 const SITE_DESIGNATION = /^[奥里上中下前][宮社]$/;
 const DESIGNATION_READINGS: Record<string, string> = {
@@ -44,7 +45,10 @@ function normalizeText(text: string): string {
 /** Returns the names in text such as "Unazuki Shrine 宇奈月神社" or "八幡宮/若宮", Japanese first. */
 function splitNames(text: string): string[] {
   if (!hasJapaneseScript(text)) return [normalizeText(text)];
-  const japaneseText = text.replace(LATIN_PHRASE, "").replaceAll(" ", "");
+  const japaneseText = text
+    .replace(LATIN_PHRASE, "")
+    .replaceAll(" ", "")
+    .replace("神社神社", "神社");
   const japaneseNames = japaneseText
     .split(SHRINE_LIST.test(japaneseText) ? /(?<=神社)[・/;,、]?/ : /[/;,、&]/)
     .map((name) => name.replace(STATUS_PREFIX, ""));

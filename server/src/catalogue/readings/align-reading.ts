@@ -8,6 +8,8 @@ type Alignment = { units: ReadingUnit[]; cost: number };
 
 const MAXIMUM_UNIT_LENGTH = 6;
 const IRREGULAR_READING_COST = 4;
+/** On a tie, an irregular reading goes to the name and not to its designation: 糺 ただす, 神 じん. */
+const IRREGULAR_DESIGNATION_COST = 4.25;
 const SILENT_CHARACTER_COST = 7;
 const NON_INITIAL_KANA = /^[ゃゅょっんー]/;
 
@@ -24,7 +26,9 @@ function getUnitCost({ character, reading }: ReadingUnit): number {
   const dictionaryCost = getReadingCosts(character).get(reading);
   if (dictionaryCost !== undefined) return dictionaryCost;
   if (reading === "") return SILENT_CHARACTER_COST;
-  return NON_INITIAL_KANA.test(reading) ? Infinity : IRREGULAR_READING_COST + reading.length / 2;
+  if (NON_INITIAL_KANA.test(reading)) return Infinity;
+  const baseCost = "神社".includes(character) ? IRREGULAR_DESIGNATION_COST : IRREGULAR_READING_COST;
+  return baseCost + reading.length / 2;
 }
 
 /**

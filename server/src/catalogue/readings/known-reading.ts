@@ -1,9 +1,11 @@
 import { toHiragana } from "wanakana";
 import { alignReading } from "./align-reading.js";
 
+/** The first match applies. Sources often add a じんじゃ that the name lacks: 天王社, てんのうじんじゃ. */
 const DESIGNATION_READINGS: [name: RegExp, reading: RegExp][] = [
+  [/天神社$/, /((?<!じん)じんじゃ|しゃ|やしろ)$/],
   [/神社$/, /(じんじゃ|しゃ|やしろ)$/],
-  [/社$/, /(じゃ|しゃ|やしろ)$/],
+  [/社$/, /((?<!じん)じゃ|しゃ|やしろ)$/],
   [/宮$/, /(ぐう|くう|みや)$/],
 ];
 

@@ -4,6 +4,7 @@ import { END_TOKEN, searchReadings, type ScoredToken } from "./beam-search.js";
 import { getReadingCosts, isKanaText } from "./character-readings.js";
 import { katakanaToHiragana } from "./known-reading.js";
 import { NgramModel, type History } from "./ngram-model.js";
+import { CONVENTIONAL_WORDS, FIXED_WORDS } from "./shrine-words.js";
 import type { Tokenize, Word } from "./tokenizer.js";
 
 type Candidate = Omit<ScoredToken, "score"> & { priorProbability: number };
@@ -17,14 +18,6 @@ const VARIANT_PRIOR = 1e-5;
 const NEARBY_TOWN_BONUS = 6;
 const DICTIONARY_WORD_BONUS = 1.5;
 const CONVENTIONAL_WORD_BONUS = 3;
-/** Words whose reading in shrine names differs from the one that towns or the dictionary suggest. */
-const CONVENTIONAL_WORDS: Word[] = [
-  { name: "神明", reading: "しんめい" },
-  { name: "八幡", reading: "はちまん" },
-  { name: "天満", reading: "てんまん" },
-  { name: "貴船", reading: "きふね" },
-  { name: "弁財天", reading: "べんざいてん" },
-];
 const DESIGNATION_TOKENS = ["神じん", "社じゃ"];
 
 function convertToTokens({ name, reading }: Word): string[] {
@@ -57,6 +50,18 @@ function listWordBonuses(words: Word[], text: string, bonus: number): PairBonus[
   return words
     .filter(({ name, reading }) => reading !== "" && text.includes(name))
     .flatMap((word) => listPairBonuses(convertToTokens(word), text, bonus));
+}
+
+/** Returns the only token for each character of the fixed words in `text`. */
+function getFixedTokens(text: string): Map<string, ScoredToken[]> {
+  return new Map(
+    FIXED_WORDS.filter(({ name }) => text.includes(name))
+      .flatMap(({ name, reading }) => alignReading(name, reading) ?? [])
+      .map(({ character, reading }) => [
+        character,
+        [{ token: character + reading, kana: reading, score: 0 }],
+      ]),
+  );
 }
 
 /** A kanji doubles only some consonants, and adds no の before a written one (子ノ神). */
@@ -113,9 +118,11 @@ export class ReadingModel {
       ...listWordBonuses(CONVENTIONAL_WORDS, text, CONVENTIONAL_WORD_BONUS),
       ...listWordBonuses(this.#tokenize(text), text, DICTIONARY_WORD_BONUS),
     ];
+    const fixedTokens = getFixedTokens(text);
     const readings = searchReadings(
       text,
-      (history, character) => this.#scoreTokens(history, character, pairBonuses),
+      (history, character) =>
+        fixedTokens.get(character) ?? this.#scoreTokens(history, character, pairBonuses),
       approximateReading,
     );
     this.#cachedReadings.set(cacheKey, readings);

@@ -6,10 +6,10 @@ import type { Tokenize } from "./tokenizer.js";
 /** Words of shrine names that are written apart, in standard character forms, longest first. */
 const SEPARATE_WORD = new RegExp(
   `(${[
-    "[水荒竜雷天]神宮|皇?大神宮|(?<=..)大神社|神社|神宮|大社|大?明神|大?権現|(?<=..)大神",
-    "お?(?:八幡|天満|東照|水天|稲荷|神明|天神|熊野|諏訪|白山|春日|八坂|住吉|浅間|愛宕|秋葉|日吉|日枝|山王)(?:[宮社]|(?!山))",
-    "金[刀毘比]+羅[宮社]?|琴平[宮社]?|(?:厳島|氷川|香取|鹿島|八雲|天祖|恵比[寿須])[宮社]?|[第大]六天[宮社]?|護国|伏見|出世",
-    "・|正一位|弁[財才]天[宮社]?|弁天[宮社堂]?|奥[のノ之]?院|(?<=..)分[祠祀院社]|教会|(?<=[宮社])[奥里本上中下前摂末別][宮社]",
+    "[水荒竜雷天]神宮|皇?大神宮|皇大(?=神社)|(?<=..)大神社|神社|神宮|大社|大?明神[宮社]?|大?権現[宮社堂]?|(?<=..)大神",
+    "お?(?:八幡|天満|東照|水天|稲荷|神明|天神|熊野|諏訪|白山|春日|八坂|住吉|浅間|愛宕|秋葉|日吉|日枝|山王)(?:[宮社堂]|(?![山部木]))",
+    "金[刀毘比]+羅[宮社]?|琴平[宮社]?|(?:厳島|氷川|香取|鹿島|八雲|天祖|恵比[寿須])[宮社]?|[第大]六天[宮社王]?|護国社?|伏見|出世|胡子",
+    "・|正一位|弁[財才]天[宮社堂女]?|弁天[宮社堂]?|奥[のノ之]?院|(?<=..)分[祠祀院社]|教会|(?<=[宮社])[奥里本上中下前摂末別][宮社]",
   ].join("|")})`,
   "u",
 );
@@ -59,10 +59,27 @@ export function romanizeName(name: string, reading: string, tokenize: Tokenize):
     .flatMap((text, index) => (index % 2 === 0 ? splitLongText(text, tokenize) : text))
     .map((word) => romanizeUnits(units.splice(0, [...word].length)))
     .filter((word) => word !== "");
-  // 水神社 read すいじんしゃ is the shrine (社) of 水神, and has no word 神社.
   return capitalizeWords(
-    words.join(" ").replace(/ (?=((jin|shin|[kg]ami)?(sha|yashiro)|gu)\b)/g, ""),
+    words
+      .join(" ")
+      // 水神社 read すいじんしゃ is the shrine (社) of 水神, and has no word 神社.
+      .replace(/ (?=((jin|shin|[kg]ami)?(sha|yashiro)|gu)\b)/g, "")
+      // 晴明神社 read せいめいじんじゃ has no word 明神 (みょうじん).
+      .replace(/ (mei|ak[ei])(?=jinja)/g, "$1 "),
   );
+}
+
+/** The town list shortens every "oo" and "uu", also across two characters: 豊岡 is "Toyoka". */
+export function restoreVowels(words: string[], name: string, reading: string): string[] {
+  const romaji = romanizeUnits(alignReading(name, reading) ?? []);
+  return words.map((word) => {
+    // An initial "o" and "yu" are long vowels even so: 青梅 is "Ome", and 日向 is "Hyuga".
+    const pattern = word
+      .toLowerCase()
+      .replace(/[^a-z]/g, "")
+      .replace(/(?<!^)o|(?<!y)u/g, "$&[ou]?");
+    return new RegExp(pattern).exec(romaji)?.[0] ?? word;
+  });
 }
 
 function removeDiacritics(text: string): string {

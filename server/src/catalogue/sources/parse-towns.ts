@@ -65,7 +65,7 @@ function parseRow(row: Row, lineNumber: number): Town | null {
     municipalityRomaji: requireText(row, COLUMNS.municipalityRomaji, lineNumber),
     name: row[COLUMNS.name].replace(/[一二三四五六七八九十]+丁目$|^（大字なし）$/, ""),
     kana: row[COLUMNS.kana].replace(/ \d+$/, ""),
-    romaji: row[COLUMNS.romaji].replace(/ \d+$/, ""),
+    romaji: row[COLUMNS.romaji].replace(/ +\d*$/, ""),
     lat: parseNumber(row, COLUMNS.lat, 90, lineNumber),
     lng: parseNumber(row, COLUMNS.lng, 180, lineNumber),
   };

@@ -39,11 +39,18 @@ function parsePoint(text: string): Position | undefined {
   return match ? { lng: Number(match[1]), lat: Number(match[2]) } : undefined;
 }
 
+/** Wikidata stores a century as its round year, such as 900, and the query has no precision. */
+function isExactYear(year: number): boolean {
+  return year % 100 !== 0 && year !== 1;
+}
+
 function parseItem(itemId: string, rows: Row[]): SourceRecord[] {
   const position = getValues(rows, "coordinate").map(parsePoint).find(Boolean);
   if (!position) return [];
   const [articleUrl] = getValues(rows, "article");
-  const years = getValues(rows, "inception").flatMap((date) => parseYear(date) ?? []);
+  const years = getValues(rows, "inception")
+    .flatMap((date) => parseYear(date) ?? [])
+    .filter(isExactYear);
   return [
     {
       ...position,

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { loadCuratedData } from "../../../src/catalogue/curated/load-curated-data.js";
 import { PREFECTURES } from "../../../src/catalogue/prefectures.js";
 
-const { featuredShrines } = loadCuratedData();
+const { featuredShrines, ranks } = loadCuratedData();
 
 describe("featured shrines", () => {
   it("number at least 300", () => {
@@ -21,6 +21,14 @@ describe("featured shrines", () => {
     );
 
     expect(sparsePrefectures).toEqual([]);
+  });
+
+  it("state only ranks that the glossary has", () => {
+    const invalidShrines = featuredShrines.filter(
+      ({ rank }) => rank !== undefined && !ranks.some(({ nameJa }) => nameJa === rank),
+    );
+
+    expect(invalidShrines).toEqual([]);
   });
 
   it("have readings in hiragana", () => {

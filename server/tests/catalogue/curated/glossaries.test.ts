@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { loadCuratedData } from "../../../src/catalogue/curated/load-curated-data.js";
+import { createTraditionMatcher } from "../../../src/catalogue/names/match-tradition.js";
 
 const { deities, traditions } = loadCuratedData();
 
@@ -26,11 +27,11 @@ describe("traditions", () => {
     ["弁財天神社", "benten"],
     ["第六天神社", "dairokuten"],
     ["北野天神社", "tenjin"],
-  ])("are ordered so that %s first matches %s", (shrineName, expectedId) => {
-    const tradition = traditions.find(({ namePatterns }) =>
-      namePatterns.some((pattern) => shrineName.includes(pattern)),
-    );
-
-    expect(tradition?.id).toBe(expectedId);
+    ["鹿島諏訪神社", "suwa"],
+    ["八幡大神宮", "hachiman"],
+    ["大黒天神社", undefined],
+    ["玉津嶋神社", undefined],
+  ])("give %s the tradition %s", (shrineName, expectedId) => {
+    expect(createTraditionMatcher(traditions)(shrineName)).toBe(expectedId);
   });
 });
