@@ -20,7 +20,7 @@ const MAX_WORD_COUNT = 6;
 const MAX_SPLIT_LENGTH = 20;
 
 const FILLER_WORD =
-  /^(shr(i(n(es?)?)?)?|grand|shinto|the|in|at|of|near|city|town|ward|prefecture|shi|ku|ken|fu)$/;
+  /^(shr(i(n(es?)?)?)?|grand|shinto|temple|japan|the|in|at|of|near|city|town|ward|prefecture|shi|ku|ken|fu)$/;
 const FULL_SIZE_KANA = "あいうえおつやゆよ";
 const SMALL_KANA = "ぁぃぅぇぉっゃゅょ";
 

@@ -10,6 +10,7 @@ import {
 import { matchesPatterns, TERM_START } from "@/model/search/search-terms";
 import type {
   SearchHighlights,
+  SearchSuggestion,
   ShrineQuery,
   SuggestionStrength,
 } from "@/model/search/shrine-query";
@@ -34,6 +35,10 @@ const MAX_BEST_KNOWN_COUNT = 3;
 const MAX_LEADING_COUNT = 3;
 const MAX_MATCH_COUNT = 12;
 
+/** So few sounds occur inside unrelated names: "oji" in Hokkaido Jingu, "usa" in Asakusa. */
+const SHORT_PHONETIC_TEXT = /^([a-z]{1,3}|[ぁ-ゖ]{1,2})$/;
+const SEVERAL_LATIN_WORDS = /[a-z]\s+[a-z]/i;
+
 function anchorPatterns(patterns: string[]): string[] {
   return patterns.map((pattern) => TERM_START + pattern.replace(TERM_START, ""));
 }
@@ -57,6 +62,7 @@ async function selectRankedMatches(
   const isNameMatch = buildPatternCondition("name_terms", patterns);
   const isSuggested = sql`${buildPatternCondition("alias_terms", aliasPatterns)}
     or prominence >= ${FAMOUS_PROMINENCE} and ${buildPatternCondition("name_terms", typePatterns)}`;
+  const isPrefixRequired = SHORT_PHONETIC_TEXT.test(patterns[0] ?? "");
   const rows = await selectSummaries<string>(
     reader,
     sql`json_object('prominence', prominence, 'score', score, 'aliases', json(iif(is_name_match,
@@ -68,6 +74,7 @@ async function selectRankedMatches(
           ${buildPatternCondition("alias_terms", anchorPatterns(aliasPatterns))}) as score
       from ${candidates.source}
       where iif(is_name_match, prominence >= ${WELL_KNOWN_PROMINENCE}, ${isSuggested})
+        and ${isPrefixRequired ? sql`score > prominence` : sql`true`}
         and ${buildFilterCondition("shrines", query)}
       order by score desc, id limit ${MAX_MATCH_COUNT}
     ) cross join shrines using (number) order by score desc, id`,
@@ -82,6 +89,21 @@ async function hasNameMatch(reader: QueryBuilder, patterns: string[]): Promise<b
   const [hasMatch] = await reader.get<[number]>(sql`select exists (
     select 1 from ${candidates.source} where ${buildPatternCondition("name_terms", patterns)})`);
   return hasMatch === 1;
+}
+
+/**
+ * Returns loose suggestions unless the text names a shrine. Several Latin words have to start the
+ * name, since "hikawa omiya" is also inside Ochikawa Omiya Jinja.
+ */
+async function findFallbackSuggestions(
+  reader: QueryBuilder,
+  query: ShrineQuery,
+  patterns: string[],
+): Promise<SearchSuggestion[]> {
+  const namePatterns = SEVERAL_LATIN_WORDS.test(query.text) ? anchorPatterns(patterns) : patterns;
+  if (await hasNameMatch(reader, namePatterns)) return [];
+  const suggestions = await findLooseSuggestions(reader, query);
+  return suggestions.filter(({ shrine }) => !matchesPatterns(shrine.nameEn, patterns));
 }
 
 /** Prefers an alias in the script that was typed: "shimogamo" shows the Latin one. */
@@ -106,8 +128,8 @@ export async function findSearchHighlights(
   const patterns = createSearchPatterns(query.text);
   if (patterns.length === 0) return { bestKnown: [], suggestions: [] };
   const matches = await selectRankedMatches(reader, query, patterns);
-  if (matches.length === 0 && !(await hasNameMatch(reader, patterns))) {
-    return { bestKnown: [], suggestions: await findLooseSuggestions(reader, query) };
+  if (matches.length === 0) {
+    return { bestKnown: [], suggestions: await findFallbackSuggestions(reader, query, patterns) };
   }
 
   const nameMatches = matches.filter((match) => !match.aliases);

@@ -46,6 +46,8 @@ const SHRINES = [
     prominence: 85,
   }),
   defineShrine("village", "下鴨神社/しもがもじんじゃ/Shimogamo Jinja", { prominence: 22 }),
+  defineShrine("ochikamo", "落鴨大島神社/おちかもおおしまじんじゃ/Ochikamo Oshima Jinja"),
+  defineShrine("island", "加茂神社/かもじんじゃ/Kamo Jinja", { municipalityEn: "Oshima" }),
   defineShrine("asama", "浅間神社/あさまじんじゃ/Asama Jinja", {
     alternativeReadings: ["せんげんじんじゃ"],
   }),
@@ -125,7 +127,14 @@ describe("best-known matches", () => {
   });
 
   it("ranks a match at the start of a name above a better-known one in the middle", async () => {
-    expect(await listSectionIds("usa")).toEqual([["bestKnown", "usa", "asakusa"]]);
+    expect(await listSectionIds("usa jin")).toEqual([["bestKnown", "usa", "asakusa"]]);
+  });
+
+  it("needs three letters to be at the start of a name", async () => {
+    expect(await listSectionIds("usa")).toEqual([
+      ["bestKnown", "usa"],
+      ["results", "asakusa"],
+    ]);
   });
 
   it("obeys the filters", async () => {
@@ -187,6 +196,7 @@ describe("suggestions", () => {
     "Kamakura Hachiman Shrine",
     "hachiman shrine in kanagawa",
     "hachiman kama",
+    "Tsurugaoka Temple, Kamakura, Japan",
     "八幡 鎌倉",
     "鎌倉の八幡宮",
     "かまくらはちまん",
@@ -203,6 +213,13 @@ describe("suggestions", () => {
     ["京都 浅草", []],
   ])("tells Tokyo from Kyoto in %s", async (text, expectedSections) => {
     expect(await listSectionIds(text)).toEqual(expectedSections);
+  });
+
+  it("suggests by name and area when the words are only inside another name", async () => {
+    expect(await listSectionIds("kamo oshima")).toEqual([
+      ["results", "ochikamo"],
+      ["suggestions", "island"],
+    ]);
   });
 
   it("does not suggest by area alone", async () => {
