@@ -2,13 +2,9 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { Seed } from "@/dev/demo/seed";
 import { getPhotoFileName } from "@/store/photo-files";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
-import {
-  listStoredVisits,
-  pressButton,
-  renderVisit,
-  SHRINE_NAME,
-} from "@/tests/support/visit-screens";
+import { listStoredVisits, renderVisit, SHRINE_NAME } from "@/tests/support/visit-screens";
 
 const SEED: Seed = {
   visits: [
@@ -67,6 +63,14 @@ test("the viewer's counter and date follow a swipe", async () => {
 
   expect(screen.getByText("3 / 3")).toBeOnTheScreen();
   expect(screen.getByText("1 Jan 2025")).toBeOnTheScreen();
+});
+
+test("the viewer's pages take a screen reader's focus", async () => {
+  await renderViewer();
+
+  fireEvent(screen.getByTestId("pager"), "swipe", 1);
+
+  expect(screen.getByRole("img", { name: "Photo 2 of 3, goshuin" })).toBeOnTheScreen();
 });
 
 test("the viewer opens a visit's photos at the tapped one", async () => {

@@ -3,9 +3,10 @@ import { AccessibilityInfo } from "react-native";
 
 import type { Seed } from "@/dev/demo/seed";
 import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
-import { answerDialog, pressButton } from "@/tests/support/visit-screens";
+import { answerDialog } from "@/tests/support/visit-screens";
 
 const SEED: Seed = {
   visits: [

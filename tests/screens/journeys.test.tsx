@@ -1,9 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import type { Seed } from "@/dev/demo/seed";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
-import { pressButton } from "@/tests/support/visit-screens";
 
 const SEED: Seed = {
   visits: [
@@ -36,7 +36,7 @@ test("a journey's card has its prefectures, length and dates", async () => {
 
   const card = await screen.findByRole("button", { name: /Tokyo, Kyoto/ });
 
-  expect(card).toHaveTextContent(/2 days · 3 shrines.*4 Apr – 5 Apr 2026/);
+  expect(card).toHaveTextContent(/2 days · 3 shrines.*4 – 5 Apr 2026/);
 });
 
 test("a year's card counts visits, new shrines, new prefectures and goshuin", async () => {

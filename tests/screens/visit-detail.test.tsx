@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import * as notFoundModule from "@/components/ui/not-found-screen";
 import { visits } from "@/store/user-tables";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { getExistingVisit } from "@/tests/support/visit-edits";
 import {
@@ -9,7 +10,6 @@ import {
   answerDialog,
   createSmallImage,
   listStoredVisits,
-  pressButton,
   renderVisit,
   renderVisitEdit,
   SHRINE_NAME,

@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getVisitDraft } from "@/store/visit-drafts";
+import { pressButton } from "@/tests/support/press-button";
 import {
   addPhotos,
   answerDialog,
   createSmallImage,
   enterNotes,
-  pressButton,
   renderNewVisit,
   saveEditor,
   selectRating,

@@ -2,12 +2,12 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 
 import { SYSTEM_SETTINGS_URL } from "@/dev/stand-ins/simulated-device";
 import { createUnreadableImageFile } from "@/tests/support/image-files";
+import { pressButton } from "@/tests/support/press-button";
 import {
   addPhotos,
   answerDialog,
   createSmallImage,
   listStoredVisits,
-  pressButton,
   renderNewVisit,
   renderVisitEdit,
   saveEditor,

@@ -3,6 +3,7 @@ import { addDays } from "date-fns";
 import { sql } from "drizzle-orm";
 
 import { convertToCalendarDate } from "@/model/calendar-date";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import {
   addPhotos,
@@ -10,7 +11,6 @@ import {
   createSmallImage,
   enterNotes,
   listStoredVisits,
-  pressButton,
   renderNewVisit,
   renderVisitEdit,
   saveEditor,

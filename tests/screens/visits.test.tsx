@@ -4,9 +4,10 @@ import type { Seed } from "@/dev/demo/seed";
 import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
 import { visits } from "@/store/user-tables";
 import { UNLISTED_SHRINE } from "@/tests/support/journal-store";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
-import { answerDialog, pressButton, selectRating } from "@/tests/support/visit-screens";
+import { answerDialog, selectRating } from "@/tests/support/visit-screens";
 
 const SEED: Seed = {
   visits: [

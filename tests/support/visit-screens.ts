@@ -6,16 +6,13 @@ import type { PickedImage } from "@/platform/file-services";
 import { listShrineVisits } from "@/store/shrine-visits";
 
 import { createImageFile, type ImageFileOptions } from "./image-files";
+import { pressButton } from "./press-button";
 import { renderApp, type RenderAppOptions } from "./render-app";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 export const SHRINE_NAME = "八坂神社";
 export const VISIT_ID = getSeedVisitId(0);
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
-}
 
 export async function answerDialog(name: string) {
   await userEvent.press(within(await screen.findByTestId("dialog")).getByRole("button", { name }));
