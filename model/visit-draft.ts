@@ -1,6 +1,6 @@
 import { differenceBy, isEqual } from "es-toolkit";
 
-import type { ShrineIdentity } from "@/model/shrine";
+import type { ShrineIdentity, ShrineSummary } from "@/model/shrine";
 import {
   VISIT_TAGS,
   type CalendarDate,
@@ -15,7 +15,7 @@ export type VisitDraft = {
   /** Chosen when the editor opens, so that repeated saves write one visit. */
   visitId: string;
   isNew: boolean;
-  shrine: ShrineIdentity;
+  shrine: ShrineSummary;
   initialContent: VisitContent;
   content: VisitContent;
 };

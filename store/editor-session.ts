@@ -1,4 +1,5 @@
 import { convertToCalendarDate } from "@/model/calendar-date";
+import type { CalendarDate } from "@/model/visit";
 import {
   createEmptyContent,
   isDraftOfTarget,
@@ -6,12 +7,18 @@ import {
   type VisitDraft,
 } from "@/model/visit-draft";
 import { getShrineDetail } from "@/store/catalogue/shrine-lookup";
+import { findRecentVisitDate } from "@/store/recent-visit-date";
 import type { Store } from "@/store/store";
 import { getVisitDraft } from "@/store/visit-drafts";
 import { getVisitWithShrine } from "@/store/visit-with-shrine";
 
-/** "blocked" carries the stored draft of another target, which the user must finish or discard. */
-export type EditorSession = { status: "started" | "restored" | "blocked"; draft: VisitDraft };
+export type EditorSession = {
+  /** "blocked" carries the stored draft of another target, which the user must finish or discard. */
+  status: "started" | "restored" | "blocked";
+  draft: VisitDraft;
+  /** The date of the visit entered just before this new one. */
+  recentDate: CalendarDate | null;
+};
 
 async function createNewVisitDraft(store: Store, shrineId: string): Promise<VisitDraft | null> {
   const shrine = await getShrineDetail(store.database.reader, shrineId);
@@ -37,10 +44,11 @@ export async function openEditorSession(
   const storedDraft = await getVisitDraft(store.database.reader);
   if (storedDraft) {
     const status = isDraftOfTarget(storedDraft, target) ? "restored" : "blocked";
-    return { status, draft: storedDraft };
+    return { status, draft: storedDraft, recentDate: null };
   }
   const draft = target.visitId
     ? await createEditDraft(store, target.visitId)
     : await createNewVisitDraft(store, target.shrineId ?? "");
-  return draft && { status: "started", draft };
+  const recentDate = draft?.isNew ? await findRecentVisitDate(store) : null;
+  return draft && { status: "started", draft, recentDate };
 }

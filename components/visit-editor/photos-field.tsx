@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { PhotoGrid } from "@/components/photo/photo-grid";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { Section } from "@/components/ui/section";
 import { EditablePhoto } from "@/components/visit-editor/editable-photo";
@@ -24,6 +25,7 @@ export function PhotosField({ editor }: { editor: VisitEditor }): ReactElement {
   const { error } = useVisitField(control, "photos");
   const { photos } = photoEditing;
   const isFull = photos.length >= MAX_PHOTO_COUNT;
+  const onlyPhoto = photos.length === 1 ? photos[0] : undefined;
 
   return (
     <Section
@@ -48,6 +50,16 @@ export function PhotosField({ editor }: { editor: VisitEditor }): ReactElement {
             {photos.map((photo, index) => (
               <EditablePhoto key={photo.id} photo={photo} index={index} editing={photoEditing} />
             ))}
+            {onlyPhoto && !onlyPhoto.isGoshuin && (
+              <Button
+                isCompact
+                variant="tinted"
+                icon="book-open-page-variant"
+                label={t("photo.action.markGoshuin")}
+                onPress={() => photoEditing.toggleGoshuin(onlyPhoto)}
+                style={styles.markButton}
+              />
+            )}
           </PhotoGrid>
         )}
         {!isFull && <PhotoSources photoImport={photoImport} />}
@@ -63,5 +75,6 @@ export function PhotosField({ editor }: { editor: VisitEditor }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  markButton: { flex: 1, alignSelf: "center" },
   hint: { paddingHorizontal: SPACING.xs },
 });

@@ -50,9 +50,9 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
         {hasRestoredChanges && <Banner icon="history" title={t("visit.draft.restored")} />}
         <View onLayout={(event) => recordOffset("card", event)}>
           <CardGroup>
-            <ShrineCaption shrine={shrine} isVisited={!isNew} />
+            <ShrineCaption shrine={shrine} isVisited={shrine.isVisited} />
             <View onLayout={(event) => recordOffset("visitDate", event)}>
-              <DateField control={control} />
+              <DateField control={control} recentDate={session.recentDate} />
             </View>
             <View onLayout={(event) => recordOffset("rating", event)}>
               <RatingField control={control} />

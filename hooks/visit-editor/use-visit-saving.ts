@@ -1,4 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 
 import { useRuntime } from "@/hooks/runtime/runtime-context";
 import type { DraftAutosave } from "@/hooks/visit-editor/use-draft-autosave";
@@ -39,6 +41,7 @@ export function useVisitSaving(
   autosave: DraftAutosave,
   onError: () => void,
 ): UseMutationResult<VisitMilestone | null, Error, VisitContent> {
+  const { t } = useTranslation();
   const { store } = useRuntime();
   const showSeal = useFirstVisitSeal((state) => state.showSeal);
   return useMutation({
@@ -48,6 +51,7 @@ export function useVisitSaving(
       autosave.runFinalWrite(() => commitDraft(store, { ...draft, content })),
     onSuccess: (milestone) => {
       if (milestone) showSeal({ milestone, shrine: draft.shrine });
+      else AccessibilityInfo.announceForAccessibility(t("visit.editor.saved"));
     },
     onError,
   });
