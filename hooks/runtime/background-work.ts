@@ -8,6 +8,7 @@ import { reloadQueriesOnCommit } from "@/hooks/runtime/query-client";
 export function startBackgroundWork(runtime: Runtime, queryClient: QueryClient): () => void {
   const { store, syncEngine, catalogueUpdater } = runtime;
   const stopReloading = reloadQueriesOnCommit(queryClient, store.database);
+  const syncStart = syncEngine.start();
   void catalogueUpdater.checkIfDue();
 
   const appStateSubscription = AppState.addEventListener("change", (state) => {
@@ -21,5 +22,7 @@ export function startBackgroundWork(runtime: Runtime, queryClient: QueryClient):
   return () => {
     appStateSubscription.remove();
     stopReloading();
+    // A retry after an unexpected error creates a new engine, which must not run beside this one.
+    void syncStart.then(() => syncEngine.stop());
   };
 }

@@ -22,7 +22,6 @@ export async function createRuntime(services: PlatformServices): Promise<Runtime
     await installBundledCatalogue(database);
     // This runs before sync and the editor can create a file that no row points at yet.
     await deleteOrphanPhotoFiles(store);
-    await syncEngine.start();
   } catch (error) {
     await database.close();
     throw error;
