@@ -26,6 +26,20 @@ type CropFrameProps = {
   dispatch: Dispatch<CropAction>;
 };
 
+type FrameLayout = { left: number; top: number; width: number; height: number };
+
+/** Dims the parent outside the frame. A spread `boxShadow` would not draw before Android 9. */
+function OutsideScrim({ left, top, width, height }: FrameLayout): ReactElement {
+  return (
+    <>
+      <View style={[styles.scrim, { left: 0, right: 0, top: 0, height: top }]} />
+      <View style={[styles.scrim, { left: 0, right: 0, top: top + height, bottom: 0 }]} />
+      <View style={[styles.scrim, { left: 0, width: left, top, height }]} />
+      <View style={[styles.scrim, { left: left + width, right: 0, top, height }]} />
+    </>
+  );
+}
+
 /** The frame moves when dragged, and its corners resize it. A screen reader scales it. */
 export function CropFrame({
   crop,
@@ -34,11 +48,12 @@ export function CropFrame({
   dispatch,
 }: CropFrameProps): ReactElement {
   const { t } = useTranslation();
+  // Whole points leave no seam between the scrims.
   const frame = {
-    left: origin.x + crop.x * pointsPerPixel,
-    top: origin.y + crop.y * pointsPerPixel,
-    width: crop.width * pointsPerPixel,
-    height: crop.height * pointsPerPixel,
+    left: Math.round(origin.x + crop.x * pointsPerPixel),
+    top: Math.round(origin.y + crop.y * pointsPerPixel),
+    width: Math.round(crop.width * pointsPerPixel),
+    height: Math.round(crop.height * pointsPerPixel),
   };
 
   function createDrag(corner?: Corner): PanGesture {
@@ -54,6 +69,7 @@ export function CropFrame({
 
   return (
     <>
+      <OutsideScrim {...frame} />
       <GestureDetector gesture={createDrag()}>
         <View
           accessible
@@ -96,13 +112,8 @@ export function CropFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    position: "absolute",
-    borderWidth: 1.5,
-    borderColor: PHOTO_COLORS.foreground,
-    // The spread dims everything outside the frame; the parent clips it.
-    boxShadow: `0 0 0 1500px ${PHOTO_COLORS.scrim}`,
-  },
+  scrim: { position: "absolute", backgroundColor: PHOTO_COLORS.scrim, pointerEvents: "none" },
+  frame: { position: "absolute", borderWidth: 1.5, borderColor: PHOTO_COLORS.foreground },
   guide: { position: "absolute", borderColor: PHOTO_COLORS.foreground, opacity: 0.5 },
   verticalGuides: {
     top: 0,

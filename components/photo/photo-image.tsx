@@ -13,6 +13,8 @@ type PhotoImageProps = {
   photo: Photo;
   /** Lists and grids use the thumbnail file; "full" is for a photo that spans the screen. */
   resolution?: "thumbnail" | "full";
+  /** Decodes every pixel. Otherwise the image is downscaled to the view, and blurs when zoomed. */
+  isZoomable?: boolean;
   contentFit?: "cover" | "contain";
   style: StyleProp<ViewStyle>;
 };
@@ -21,6 +23,7 @@ type PhotoImageProps = {
 export function PhotoImage({
   photo,
   resolution = "thumbnail",
+  isZoomable = false,
   contentFit = "cover",
   style,
 }: PhotoImageProps): ReactElement {
@@ -49,6 +52,7 @@ export function PhotoImage({
         recyclingKey={photo.id}
         // A disk cache would keep a second copy that outlives the photo's deletion.
         cachePolicy="memory"
+        allowDownscaling={!isZoomable}
         contentFit={contentFit}
         style={StyleSheet.absoluteFill}
       />

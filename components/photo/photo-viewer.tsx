@@ -1,8 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { useTileLabel } from "@/components/photo/photo-tile";
 import { ViewerControls } from "@/components/photo/viewer-controls";
 import { ZoomablePhoto } from "@/components/photo/zoomable-photo";
 import { PHOTO_COLORS } from "@/constants/theme";
@@ -15,6 +17,8 @@ const PRELOADED_PAGE_COUNT = 1;
 type PhotoViewerProps = { position: ViewerPosition; actions: PhotoViewerActions };
 
 export function PhotoViewer({ position, actions }: PhotoViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const createTileLabel = useTileLabel();
   const { Pager } = useServices().views;
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
@@ -36,7 +40,18 @@ export function PhotoViewer({ position, actions }: PhotoViewerProps): ReactEleme
         onIndexChange={selectPage}
       >
         {photos.map((photo, pageIndex) => (
-          <View key={photo.id} collapsable={false} style={styles.page}>
+          <View
+            key={photo.id}
+            // A screen reader can scroll the pager only while its focus is inside a page.
+            accessible
+            role="img"
+            aria-label={createTileLabel(
+              photo,
+              t("photo.position", { number: pageIndex + 1, total: photos.length }),
+            )}
+            collapsable={false}
+            style={styles.page}
+          >
             {Math.abs(pageIndex - index) <= PRELOADED_PAGE_COUNT && (
               <ZoomablePhoto
                 photo={photo}

@@ -32,7 +32,7 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactElement {
       onPinchStart={() => onZoomChange(true)}
       onGestureEnd={() => onZoomChange((zoomRef.current?.getState().scale ?? 1) > MIN_ZOOMED_SCALE)}
     >
-      <PhotoImage photo={photo} resolution="full" contentFit="contain" style={size} />
+      <PhotoImage isZoomable photo={photo} resolution="full" contentFit="contain" style={size} />
     </ResumableZoom>
   );
 }
