@@ -8,6 +8,7 @@ const DATE_PATTERNS = {
   full: { en: "EEEE d\u00a0MMMM yyyy", ja: "yyyy年M月d日（EEE）" },
   medium: { en: "d MMM yyyy", ja: "yyyy年M月d日" },
   dayMonth: { en: "d MMM", ja: "M月d日" },
+  day: { en: "d", ja: "d日" },
   monthYear: { en: "MMMM yyyy", ja: "yyyy年M月" },
 } as const;
 

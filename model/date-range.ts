@@ -1,6 +1,6 @@
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { differenceInCalendarDays, isSameMonth, parseISO } from "date-fns";
 
-import { formatCalendarDate } from "@/model/calendar-date";
+import { formatCalendarDate, type DateStyle } from "@/model/calendar-date";
 import type { Language } from "@/model/language";
 import type { CalendarDate } from "@/model/visit";
 
@@ -19,11 +19,15 @@ export function countDays({ startDate, endDate }: DateRange): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
-/** Writes a year that both ends share once, where `language` puts it. */
+function selectShortStyle({ startDate, endDate }: DateRange): DateStyle {
+  if (isSameMonth(parseISO(startDate), parseISO(endDate))) return "day";
+  return getCalendarYear(startDate) === getCalendarYear(endDate) ? "dayMonth" : "medium";
+}
+
+/** Writes a month or year that both ends share once, where `language` puts it. */
 export function formatDateRange({ startDate, endDate }: DateRange, language: Language): string {
   if (startDate === endDate) return formatCalendarDate(startDate, "medium", language);
-  const shortStyle =
-    getCalendarYear(startDate) === getCalendarYear(endDate) ? "dayMonth" : "medium";
+  const shortStyle = selectShortStyle({ startDate, endDate });
   return language === "ja"
     ? `${formatCalendarDate(startDate, "medium", "ja")}〜${formatCalendarDate(endDate, shortStyle, "ja")}`
     : `${formatCalendarDate(startDate, shortStyle, "en")} – ${formatCalendarDate(endDate, "medium", "en")}`;

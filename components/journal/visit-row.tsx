@@ -19,7 +19,7 @@ import { useColors } from "@/hooks/use-theme";
 import { formatCalendarDate } from "@/model/calendar-date";
 import { selectCoverPhoto } from "@/model/cover-photo";
 import type { TimelineEntry } from "@/model/timeline";
-import type { Photo } from "@/model/visit";
+import type { Photo, VisitTag } from "@/model/visit";
 
 /** A column beside the text and never under it, so that no photo lowers the text's contrast. */
 function FadingCover({ photo }: { photo: Photo | undefined }): ReactElement {
@@ -47,11 +47,26 @@ function FadingCover({ photo }: { photo: Photo | undefined }): ReactElement {
   );
 }
 
+/** Each tag is a text of its own, because Japanese text would otherwise wrap inside a word. */
+function TagList({ tags }: { tags: VisitTag[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.tags}>
+      {tags.map((tag, index) => (
+        <AppText key={tag} variant="caption" color="textSecondary">
+          {t(`tag.${tag}`)}
+          {index < tags.length - 1 && " ·"}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 type VisitRowProps = { entry: TimelineEntry; showsNotes: boolean };
 
 export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps): ReactElement {
-  const { t } = useTranslation();
   const router = useRouter();
+  const isTextLarge = useIsTextLarge();
   const language = useLanguage();
   return (
     <Touchable onPress={() => router.push(`/visit/${visit.id}`)} style={styles.row}>
@@ -61,13 +76,9 @@ export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps
           detail={formatCalendarDate(visit.visitDate, "dayMonth", language)}
         />
         <View style={styles.facts}>
-          <RatingStars rating={visit.rating} />
+          <RatingStars rating={visit.rating} size={isTextLarge ? 24 : 16} />
           <SyncFailureIcon syncState={visit.syncState} />
-          {visit.tags.length > 0 && (
-            <AppText variant="caption" color="textSecondary" style={styles.tags}>
-              {visit.tags.map((tag) => t(`tag.${tag}`)).join(" · ")}
-            </AppText>
-          )}
+          <TagList tags={visit.tags} />
         </View>
         {showsNotes && visit.notes !== "" && (
           <AppText variant="caption" numberOfLines={2}>
@@ -103,7 +114,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   badge: { alignItems: "flex-start" },
-  tags: { flexShrink: 1 },
+  tags: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   cover: { width: "44%", justifyContent: "center" },
   narrowCover: { width: "24%" },
   torii: { alignItems: "flex-end", paddingRight: "16%" },

@@ -42,10 +42,9 @@ function JourneyOverview({ journey }: JourneyProps): ReactElement {
   const { startDate } = journey;
 
   function formatDay(visitDate: CalendarDate): string {
-    return t("journey.day", {
-      number: countDays({ startDate, endDate: visitDate }),
-      date: formatCalendarDate(visitDate, "dayMonth", language),
-    });
+    const date = formatCalendarDate(visitDate, "dayMonth", language);
+    if (countDays(journey) === 1) return date;
+    return t("journey.day", { number: countDays({ startDate, endDate: visitDate }), date });
   }
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { formatEraYears } from "@/model/japanese-era";
 import type { YearSummary } from "@/model/journey";
 
@@ -16,6 +17,7 @@ type YearFiguresProps = { summary: YearSummary; accessory?: ReactNode };
 export function YearFigures({ summary, accessory }: YearFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const fitsOneLine = width / fontScale >= MIN_ONE_LINE_WIDTH;
   const { year, visitCount, newShrineCount, newPrefectureCodes, goshuinCount } = summary;
   const totals = [
@@ -42,7 +44,11 @@ export function YearFigures({ summary, accessory }: YearFiguresProps): ReactElem
       </View>
       <View style={styles.totals}>
         {totals.map(({ value, caption }) => (
-          <View key={caption} accessible style={!fitsOneLine && styles.halfWidth}>
+          <View
+            key={caption}
+            accessible
+            style={isTextLarge ? styles.fullWidth : !fitsOneLine && styles.halfWidth}
+          >
             <AppText variant="title" isMincho>
               {value.toLocaleString("en")}
             </AppText>
@@ -69,7 +75,15 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
-  halfWidth: { minWidth: "47%", maxWidth: "100%" },
+  halfWidth: { width: "47%" },
+  fullWidth: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.md,
+  },
 });

@@ -49,7 +49,6 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
         )}
         <CardGroup>
           {coverPhoto && <VisitCover visit={visit} photo={coverPhoto} />}
-          <VisitSummary visit={visit} />
           <Touchable
             onPress={() => router.push({ pathname: "/shrine/[id]", params: { id: shrine.id } })}
           >
@@ -59,6 +58,7 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
               accessory={<Icon name="chevron-right" color="textSecondary" />}
             />
           </Touchable>
+          <VisitSummary visit={visit} />
         </CardGroup>
         {visit.notes !== "" && (
           <Section title={t("visit.field.notes")}>

@@ -19,26 +19,29 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.summary}>
-      <View style={styles.facts}>
-        <AppText role="heading" variant="title" isMincho>
-          {formatCalendarDate(visit.visitDate, "full", language)}
-        </AppText>
-        <RatingStars rating={visit.rating} size={24} />
-        {visit.tags.length > 0 && (
-          <View style={styles.tags}>
-            {visit.tags.map((tag) => (
-              <Badge key={tag} label={t(`tag.${tag}`)} />
-            ))}
-          </View>
-        )}
+      <AppText role="heading" variant="title" isMincho maxFontSizeMultiplier={1.5}>
+        {formatCalendarDate(visit.visitDate, "full", language)}
+      </AppText>
+      <View style={styles.line}>
+        <View style={styles.facts}>
+          <RatingStars rating={visit.rating} size={24} />
+          {visit.tags.length > 0 && (
+            <View style={styles.tags}>
+              {visit.tags.map((tag) => (
+                <Badge key={tag} label={t(`tag.${tag}`)} />
+              ))}
+            </View>
+          )}
+        </View>
+        {!isTextLarge && <Seal inscription="奉拝" label={t("shrine.visited")} size={64} />}
       </View>
-      {!isTextLarge && <Seal inscription="奉拝" label={t("shrine.visited")} size={64} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.lg },
+  summary: { gap: SPACING.sm, padding: SPACING.lg },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   facts: { flex: 1, alignItems: "flex-start", gap: SPACING.sm },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
 });
