@@ -16,11 +16,14 @@ export type ShrineGroup = MapPoint & {
 /** `isDisplaced` is true when the group was moved off its position to clear another marker. */
 export type PlacedGroup = ShrineGroup & { isDisplaced: boolean };
 
+/** Groups that merge, indexed by the position of the first. */
+type Cluster = MapPoint & { members: [ShrineGroup, ...ShrineGroup[]] };
+
 /** The widest marker, in screen points. */
 export const MARKER_POINTS = 40;
 
-/** At most the cell size, so that groups merge only with those of adjacent cells. */
-const MERGE_POINTS = 60;
+/** At most the smallest cell on screen, so that groups merge only with those of adjacent cells. */
+const MERGE_POINTS = 48;
 const DISPLACEMENT_STEP_POINTS = 14;
 /** A red pin keeps its position before a blue one, and a blue one before a grey one. */
 const STATUS_PRIORITY: PinStatus[] = ["visited", "saved", "unvisited"];
@@ -45,23 +48,31 @@ function sortByCellParity(groups: ShrineGroup[], cellSize: number): ShrineGroup[
     .map(({ group }) => group);
 }
 
+/** Returns one group at the mean position of all shrines in `members`. */
+function combineMembers({ members }: Cluster): ShrineGroup {
+  const shrineCount = sumBy(members, (group) => group.shrineCount);
+  const calculateMean = (axis: keyof MapPoint): number =>
+    sumBy(members, (group) => group[axis] * group.shrineCount) / shrineCount;
+  return { ...members[0], shrineCount, mapX: calculateMean("mapX"), mapY: calculateMean("mapY") };
+}
+
 function mergeNeighbours(groups: ShrineGroup[], grid: MapGrid): ShrineGroup[] {
-  const mergeDistance = convertToMapUnits(MERGE_POINTS, grid.zoom);
-  const index = createPointIndex<ShrineGroup>(grid.cellSize);
-  const mergedGroups: ShrineGroup[] = [];
+  const mergeDistance = convertToMapUnits(MERGE_POINTS, grid.markerZoom);
+  const index = createPointIndex<Cluster>(grid.cellSize);
+  const clusters: Cluster[] = [];
   for (const group of groups) {
     const neighbour = minBy(index.listNearbyPoints(group), (other) =>
       calculateMapDistance(group, other),
     );
     if (neighbour && calculateMapDistance(group, neighbour) < mergeDistance) {
-      neighbour.shrineCount += group.shrineCount;
+      neighbour.members.push(group);
     } else {
-      const copy = { ...group };
-      index.addPoint(copy);
-      mergedGroups.push(copy);
+      const cluster: Cluster = { mapX: group.mapX, mapY: group.mapY, members: [group] };
+      index.addPoint(cluster);
+      clusters.push(cluster);
     }
   }
-  return mergedGroups;
+  return clusters.map(combineMembers);
 }
 
 function isFreePosition(point: MapPoint, index: PointIndex<ShrineGroup>, grid: MapGrid): boolean {

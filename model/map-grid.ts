@@ -6,9 +6,9 @@ export type CellRange = { minX: number; maxX: number; minY: number; maxY: number
 
 /** The square cells that cover a viewport. They are fixed to the world, not to the screen. */
 export type MapGrid = {
-  /** The camera's zoom rounded down to a whole level; clusters change only with this. */
+  /** The whole level nearest to `markerZoom`; it sizes the cells. */
   zoom: number;
-  /** The same rounded down to a quarter level; it sizes the markers. */
+  /** The camera's zoom rounded down to a quarter level; it sizes and merges the markers. */
   markerZoom: number;
   /** In map units. */
   cellSize: number;
@@ -54,7 +54,7 @@ function expandRange({ minX, maxX, minY, maxY }: CellRange, cellCount: number): 
 
 export function createMapGrid({ bounds, center, zoom: cameraZoom }: MapViewport): MapGrid {
   const markerZoom = Math.max(0, Math.min(MAX_ZOOM, Math.floor(cameraZoom * 4) / 4));
-  const zoom = Math.floor(markerZoom);
+  const zoom = Math.round(markerZoom);
   const cellSize = calculateCellSize(zoom);
   const northWest = locateCell(projectToMap({ lat: bounds.north, lng: bounds.west }), cellSize);
   const southEast = locateCell(projectToMap({ lat: bounds.south, lng: bounds.east }), cellSize);

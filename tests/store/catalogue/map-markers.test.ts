@@ -54,6 +54,15 @@ function selectMarkersIn(markers: MapMarker[], { south, north, west, east }: Bou
 }
 
 describe("listMapMarkers", () => {
+  it("keeps Kyoto, Tokyo and Fukuoka apart when all of Japan is in view", async () => {
+    const cities = [KYOTO, { lat: 35.68, lng: 139.77 }, { lat: 33.59, lng: 130.4 }];
+    const store = await createCatalogueStore(
+      cities.map((city) => ({ id: `${city.lng}`, ...city })),
+    );
+
+    expect(await listMarkers(store, KYOTO, 3.9)).toHaveLength(3);
+  });
+
   it("gives a lone shrine a labelled pin at its exact position", async () => {
     const store = await createCatalogueStore([{ id: "lone", ...KYOTO }]);
     expect(await listMarkers(store, KYOTO, 6)).toEqual([
