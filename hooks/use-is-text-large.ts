@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_TWO_COLUMN_WIDTH = 300;
 
 /** True when the system's text size is so large that side-by-side texts should stack. */
-export function useIsTextLarge(): boolean {
+export function useIsTextLarge(minWidth: number = MIN_TWO_COLUMN_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  return width / fontScale < minWidth;
 }

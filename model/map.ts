@@ -30,9 +30,16 @@ export const STREET_ZOOM = 15;
 
 const CLUSTER_ZOOM_STEP = 2;
 
-/** Returns the camera that a press on `cluster` moves to from `viewport`. */
-export function createClusterCamera({ lat, lng }: ClusterMarker, viewport: MapViewport): MapCamera {
-  return { center: { lat, lng }, zoom: viewport.zoom + CLUSTER_ZOOM_STEP };
+/** The share of a viewport's height, from its bottom, that a pin's card can cover. */
+const CARD_HEIGHT_FRACTION = 1 / 3;
+
+/** Zooms in on a pressed cluster, or centres a pin that its card would cover. Null for no move. */
+export function createMarkerCamera(marker: MapMarker, viewport: MapViewport): MapCamera | null {
+  const center = { lat: marker.lat, lng: marker.lng };
+  if (marker.kind === "cluster") return { center, zoom: viewport.zoom + CLUSTER_ZOOM_STEP };
+  const { south, north } = viewport.bounds;
+  const isCovered = marker.lat < south + (north - south) * CARD_HEIGHT_FRACTION;
+  return isCovered ? { center, zoom: viewport.zoom } : null;
 }
 
 export function createShrineMarker(shrine: ShrineSummary, label: string): ShrineMarker {

@@ -24,7 +24,7 @@ export type ShrinesMapProps = {
 export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useUserLocation();
-  const { mapProps, problem, expandCluster } = useShrinesMap(shrines);
+  const { mapProps, problem, revealMarker } = useShrinesMap(shrines);
   const [selectedId, setSelectedId] = useState<string>();
   const bottom = insets.bottom + EDGE_INSET;
 
@@ -37,9 +37,10 @@ export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
         selectedMarkerId={selectedId}
         userPosition={position}
         contentInsets={{ top: EDGE_INSET, left: EDGE_INSET, right: EDGE_INSET, bottom }}
-        onMarkerPress={(marker) =>
-          marker.kind === "cluster" ? expandCluster(marker) : setSelectedId(marker.id)
-        }
+        onMarkerPress={(marker) => {
+          setSelectedId(marker.kind === "shrine" ? marker.id : undefined);
+          revealMarker(marker);
+        }}
         onMapPress={() => setSelectedId(undefined)}
       />
       <View style={[styles.overlay, { top: SPACING.md }]}>

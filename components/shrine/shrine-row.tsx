@@ -13,6 +13,9 @@ import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { calculateDistance, formatDistance, type Coordinates } from "@/model/geo";
 import type { ShrineSummary } from "@/model/shrine";
 
+/** In a narrower window, a status column leaves the name one word per line. */
+const MIN_STATUS_COLUMN_WINDOW_WIDTH = 340;
+
 type ShrineRowProps = {
   shrine: ShrineSummary;
   /** The point that the distance is measured from; no distance is shown without it. */
@@ -21,7 +24,7 @@ type ShrineRowProps = {
   note?: string;
   /** Replaces the torii tile. */
   avatar?: ReactNode;
-  /** Shown at the row's right edge. */
+  /** Shown at the row's right edge, which moves the distance and badge under the name. */
   accessory?: ReactNode;
   onPress(): void;
 };
@@ -35,12 +38,12 @@ export function ShrineRow({
   onPress,
 }: ShrineRowProps): ReactElement {
   const { t } = useTranslation();
-  const isTextLarge = useIsTextLarge();
+  const isStacked = useIsTextLarge(MIN_STATUS_COLUMN_WINDOW_WIDTH) || accessory !== undefined;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {avatar ?? <ShrineAvatar isVisited={shrine.isVisited} />}
-      <View style={[styles.body, isTextLarge && styles.stackedBody]}>
-        <View style={[styles.names, !isTextLarge && styles.growing]}>
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
+        <View style={[styles.names, !isStacked && styles.growing]}>
           <ShrineName shrine={shrine} />
           {note && (
             <AppText variant="caption" color="accent">
@@ -49,7 +52,7 @@ export function ShrineRow({
           )}
           <OriginBadge origin={shrine.origin} />
         </View>
-        <View style={[styles.status, isTextLarge && styles.stackedStatus]}>
+        <View style={[styles.status, isStacked && styles.stackedStatus]}>
           <View style={styles.distanceLine}>
             {shrine.isSaved && (
               <View accessible role="img" aria-label={t("shrine.saved")}>
@@ -77,6 +80,11 @@ const styles = StyleSheet.create({
   names: { alignItems: "flex-start", gap: 2 },
   growing: { flex: 1 },
   status: { alignItems: "flex-end", gap: SPACING.xs },
-  stackedStatus: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  stackedStatus: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
   distanceLine: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -5,7 +5,7 @@ import { useMapCamera } from "@/hooks/map/use-map-camera";
 import { useMapMarkers } from "@/hooks/map/use-map-markers";
 import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
 import { useViewport } from "@/hooks/map/use-viewport";
-import { createClusterCamera, type MapCamera, type MapMarker, type MapViewport } from "@/model/map";
+import { createMarkerCamera, type MapCamera, type MapMarker, type MapViewport } from "@/model/map";
 import type { VisitedFilter } from "@/model/shrine";
 import type { MapLoadState } from "@/platform/views";
 
@@ -60,7 +60,8 @@ export function useMapScreen(): MapScreenState {
     },
     pressMarker(marker) {
       setSelectedShrineId(marker.kind === "shrine" ? marker.id : undefined);
-      if (marker.kind === "cluster" && viewport) setCamera(createClusterCamera(marker, viewport));
+      const nextCamera = viewport && createMarkerCamera(marker, viewport);
+      if (nextCamera) setCamera(nextCamera);
     },
     clearSelection: () => setSelectedShrineId(undefined),
     showNearby() {

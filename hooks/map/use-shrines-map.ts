@@ -4,7 +4,7 @@ import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
 import { useViewport } from "@/hooks/map/use-viewport";
 import { useLanguage } from "@/hooks/use-language";
 import { calculateEnclosingBounds } from "@/model/geo";
-import { createClusterCamera, type ClusterMarker, type MapCamera } from "@/model/map";
+import { createMarkerCamera, type MapCamera, type MapMarker } from "@/model/map";
 import type { ShrineSummary } from "@/model/shrine";
 import { arrangeShrineMarkers } from "@/model/shrine-markers";
 import type { MapViewProps } from "@/platform/views";
@@ -14,7 +14,7 @@ const MIN_MARGIN_METRES = 500;
 type ShrinesMapState = {
   mapProps: Pick<MapViewProps, "camera" | "markers" | "onViewportChange" | "onLoadStateChange">;
   problem: MapProblem | null;
-  expandCluster(cluster: ClusterMarker): void;
+  revealMarker(marker: MapMarker): void;
 };
 
 /** The state of a map that opens on all of `shrines`. */
@@ -33,8 +33,9 @@ export function useShrinesMap(shrines: ShrineSummary[]): ShrinesMapState {
       onLoadStateChange: setLoadState,
     },
     problem,
-    expandCluster(cluster) {
-      if (viewport) setCamera(createClusterCamera(cluster, viewport));
+    revealMarker(marker) {
+      const nextCamera = viewport && createMarkerCamera(marker, viewport);
+      if (nextCamera) setCamera(nextCamera);
     },
   };
 }

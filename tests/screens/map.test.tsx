@@ -56,6 +56,14 @@ describe("pins", () => {
     await waitFor(() => expect(screen).toHavePathname("/shrine/yasaka"));
   });
 
+  test("a pin that its card would cover moves to the centre", async () => {
+    await renderMap({ seed });
+
+    await pressButton("Fushimi Inari Taisha, unvisited");
+
+    expect(getMapProps().camera.center.lat).toBeCloseTo(34.9671, 3);
+  });
+
   test("a cluster zooms in on its shrines", async () => {
     await renderMap({ switches: { locationPermission: "denied" } });
 
