@@ -1,4 +1,4 @@
-import { minBy, sortBy } from "es-toolkit";
+import { minBy } from "es-toolkit";
 
 import { calculateDistance, type Coordinates } from "@/model/geo";
 import type { Completion } from "@/model/progress";
@@ -13,18 +13,26 @@ export function countRemaining({ visitedCount, totalCount }: Completion): number
   return totalCount - visitedCount;
 }
 
-/**
- * Picks the unfinished collection with the fewest shrines left, preferring one that is begun, and
- * its unvisited shrine nearest to `position`, or its first when there is no position.
- */
+/** Of the begun collections, the one with the fewest shrines left; else the most local one. */
+function selectCollection(
+  collections: CollectionProgress[],
+  position: Coordinates | null,
+): CollectionProgress | undefined {
+  const unfinished = collections.filter((collection) => countRemaining(collection) > 0);
+  const begun = unfinished.filter((collection) => collection.visitedCount > 0);
+  if (begun.length > 0) return minBy(begun, countRemaining);
+  if (!position) return minBy(unfinished, countRemaining);
+  return minBy(unfinished, ({ shrines }) =>
+    Math.max(...shrines.map((shrine) => calculateDistance(position, shrine))),
+  );
+}
+
+/** Picks a collection and its unvisited shrine nearest to `position`, or its first without one. */
 export function selectCollectionGoal(
   collections: CollectionProgress[],
   position: Coordinates | null,
 ): CollectionGoal | null {
-  const [collection] = sortBy(
-    collections.filter((candidate) => countRemaining(candidate) > 0),
-    [(candidate) => (candidate.visitedCount > 0 ? 0 : 1), countRemaining],
-  );
+  const collection = selectCollection(collections, position);
   if (!collection) return null;
 
   const unvisitedShrines = collection.shrines.filter((shrine) => !shrine.isVisited);

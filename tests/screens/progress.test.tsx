@@ -67,6 +67,12 @@ describe("collections", () => {
     expect(await findButton(/Nearest still to visit/)).toHaveTextContent(/Kamo Mioya Jinja/);
   });
 
+  test("the first goal is the collection that lies around the user", async () => {
+    await renderProgress();
+
+    expect(await findButton(/Nearest still to visit/)).toHaveTextContent(/Yasaka Jinja/);
+  });
+
   test("a page explains what is counted and lists the shrines", async () => {
     await renderProgress({ route: "/collection/hachiman-pair" });
 
