@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { StepIntroduction } from "@/components/account/step-introduction";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
+import { StepHeading } from "@/components/ui/step-heading";
 import { TextField } from "@/components/ui/text-field";
 import { SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useCountdown } from "@/hooks/account/use-countdown";
@@ -27,7 +27,8 @@ export function CodeStep({ signIn, resendAt }: CodeStepProps): ReactElement {
 
   return (
     <>
-      <StepIntroduction
+      <StepHeading
+        icon="email-outline"
         title={t("signIn.code.title")}
         message={t("signIn.code.message", { email: normalizeEmail(signIn.email) })}
       />

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StepIntroduction } from "@/components/account/step-introduction";
 import { Button } from "@/components/ui/button";
+import { StepHeading } from "@/components/ui/step-heading";
 import { TextField } from "@/components/ui/text-field";
 import type { SignIn } from "@/hooks/account/use-sign-in";
 
@@ -11,7 +11,11 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
   const [initialEmail] = useState(signIn.email);
   return (
     <>
-      <StepIntroduction title={t("signIn.email.title")} message={t("signIn.email.message")} />
+      <StepHeading
+        icon="cloud-upload-outline"
+        title={t("signIn.email.title")}
+        message={t("signIn.email.message")}
+      />
       <TextField
         autoFocus
         label={t("signIn.email.label")}
@@ -22,6 +26,7 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        maxFontSizeMultiplier={1.5}
         error={signIn.errorMessage}
         onChangeText={signIn.setEmail}
         onSubmitEditing={signIn.sendCode}

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OmittedPhotosBanner } from "@/components/archive/omitted-photos-banner";
-import { StepHeading } from "@/components/archive/step-heading";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollContent } from "@/components/ui/screen";
+import { StepHeading } from "@/components/ui/step-heading";
 
 type ExportedStepProps = {
   file: { fileName: string; omittedPhotoCount?: number };

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { StepHeading } from "@/components/archive/step-heading";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollContent } from "@/components/ui/screen";
+import { StepHeading } from "@/components/ui/step-heading";
 import { SPACING } from "@/constants/theme";
 import { describeFailure } from "@/hooks/archive/describe-failure";
 

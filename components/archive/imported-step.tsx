@@ -2,10 +2,10 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StepHeading } from "@/components/archive/step-heading";
 import { SummaryCard } from "@/components/archive/summary-card";
 import { Button } from "@/components/ui/button";
 import { ScrollContent } from "@/components/ui/screen";
+import { StepHeading } from "@/components/ui/step-heading";
 import type { ImportSummary } from "@/model/archive/import-summary";
 
 type ImportedStepProps = { summary: ImportSummary; onDone(): void };

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StepHeading } from "@/components/archive/step-heading";
 import { SummaryCard } from "@/components/archive/summary-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollContent } from "@/components/ui/screen";
+import { StepHeading } from "@/components/ui/step-heading";
 import { Touchable } from "@/components/ui/touchable";
 import { useLanguage } from "@/hooks/use-language";
 import {

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { StepHeading } from "@/components/archive/step-heading";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollContent } from "@/components/ui/screen";
+import { StepHeading } from "@/components/ui/step-heading";
 import type { Activity } from "@/hooks/archive/archive-jobs";
 import { useColors } from "@/hooks/use-theme";
 import type { JobProgress } from "@/store/archive/job-control";

@@ -1,18 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { StackHeader } from "@/components/ui/headers";
 import { Screen, useContentPadding } from "@/components/ui/screen";
 import { ToriiIcon } from "@/components/ui/torii-icon";
-import { SPACING } from "@/constants/theme";
+import { SCREEN_MARGIN, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useShrineAddress } from "@/hooks/shrine/use-shrine-address";
 import { useShrineLabels } from "@/hooks/shrine/use-shrine-labels";
 import type { ShrineDetail } from "@/model/shrine";
 
-const MAX_TEXT_SCALE = 1.2;
+/** The least size of the name, below which a long one wraps. */
+const MIN_NAME_FONT_SIZE = 32;
+
+/** Returns the largest size, up to `maxSize`, at which the full-width `text` fits in `width`. */
+function calculateFontSize(text: string, width: number, maxSize: number): number {
+  return Math.min(maxSize, Math.floor(width / text.length));
+}
 
 /** The shrine's name and address in large Japanese, whatever the app's language. */
 export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactElement {
@@ -20,9 +26,14 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
   const contentPadding = useContentPadding();
   const { title } = useShrineLabels(shrine);
   const address = useShrineAddress(shrine).japanese || `${shrine.lat}, ${shrine.lng}`;
+  const request = t("driverCard.request", { lng: "ja" });
+  const lineWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + SPACING.lg);
+  const requestSize = calculateFontSize(request, lineWidth, TYPOGRAPHY.title.fontSize);
+  const nameSize = calculateFontSize(shrine.name, lineWidth, TYPOGRAPHY.figure.fontSize);
+  // The card is sized for the driver, so the owner's text size does not apply.
   const textProps = {
     accessibilityLanguage: "ja",
-    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    allowFontScaling: false,
     style: styles.centered,
   };
 
@@ -32,8 +43,13 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
       <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
         <Card style={styles.card}>
           <ToriiIcon size={56} color="accent" />
-          <AppText variant="title" color="accent" {...textProps}>
-            {t("driverCard.request", { lng: "ja" })}
+          <AppText
+            variant="title"
+            color="accent"
+            {...textProps}
+            style={[styles.centered, { fontSize: requestSize }]}
+          >
+            {request}
           </AppText>
           <View>
             {!shrine.isReadingDerived && (
@@ -41,7 +57,12 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
                 {shrine.nameReading}
               </AppText>
             )}
-            <AppText variant="figure" isMincho {...textProps}>
+            <AppText
+              variant="figure"
+              isMincho
+              {...textProps}
+              style={[styles.centered, { fontSize: Math.max(MIN_NAME_FONT_SIZE, nameSize) }]}
+            >
               {shrine.name}
             </AppText>
           </View>

@@ -25,6 +25,7 @@ export function CompletionSummary(props: CompletionSummaryProps): ReactElement {
           <Figure
             value={completion.visitedCount}
             suffix={t("progress.ofTotal", { total: completion.totalCount })}
+            caption={t("progress.shrinesVisited", { count: completion.totalCount })}
             color="accent"
           />
         </View>

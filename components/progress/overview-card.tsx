@@ -20,7 +20,7 @@ export function OverviewCard({ progress }: { progress: Progress }): ReactElement
       <View style={[styles.figures, !isTextLarge && styles.overMap]}>
         <Figure
           value={prefectureCompletion.visitedCount}
-          suffix={`/ ${prefectureCompletion.totalCount}`}
+          suffix={t("progress.ofTotal", { total: prefectureCompletion.totalCount })}
           caption={t("progress.prefectures")}
           color="accent"
         />

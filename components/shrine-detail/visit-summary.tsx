@@ -32,12 +32,14 @@ export function VisitSummary({ shrineId, visits }: VisitSummaryProps): ReactElem
     <Card style={styles.card}>
       <Touchable onPress={() => router.push(`/visit/${latestVisit.id}`)} style={styles.summary}>
         <View style={styles.texts}>
-          <AppText variant="headline">{t("detail.visitCount", { count: visits.length })}</AppText>
+          <View style={styles.countLine}>
+            <AppText variant="headline">{t("detail.visitCount", { count: visits.length })}</AppText>
+            <RatingStars rating={latestVisit.rating} size={18} />
+          </View>
           <AppText variant="caption" color="textSecondary">
             {t("detail.latestVisit", { date })}
           </AppText>
         </View>
-        <RatingStars rating={latestVisit.rating} size={18} />
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       {photos.length > 0 && (
@@ -76,6 +78,12 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   texts: { flex: 1 },
+  countLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
   strip: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   portrait: { width: PHOTO_HEIGHT * 0.75, height: PHOTO_HEIGHT, borderRadius: RADIUS.thumbnail },
   landscape: { width: PHOTO_HEIGHT * 1.25, height: PHOTO_HEIGHT, borderRadius: RADIUS.thumbnail },

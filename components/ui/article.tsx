@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { StackHeader } from "@/components/ui/headers";
 import { Screen, ScrollContent } from "@/components/ui/screen";
 import { RADIUS, SPACING } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useColors } from "@/hooks/use-theme";
 
 type ArticleScreenProps = { title: string; introduction: string; children: ReactNode };
@@ -32,8 +33,9 @@ type ArticleRowProps = {
 /** A titled paragraph, as a row of a `CardGroup`. */
 export function ArticleRow({ marker, title, text }: ArticleRowProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isTextLarge && styles.columns]}>
       <View style={[styles.marker, { backgroundColor: colors.accentTint }]}>{marker}</View>
       <View style={styles.texts}>
         <AppText role="heading" variant="headline">
@@ -47,7 +49,8 @@ export function ArticleRow({ marker, title, text }: ArticleRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   introduction: { paddingHorizontal: SPACING.xs },
-  row: { flexDirection: "row", gap: SPACING.md, padding: SPACING.lg },
+  row: { columnGap: SPACING.md, padding: SPACING.lg },
+  columns: { flexDirection: "row" },
   marker: {
     width: 32,
     height: 32,
@@ -55,5 +58,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.pill,
   },
-  texts: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.xs },
+  texts: { flexShrink: 1, gap: SPACING.xs, paddingTop: SPACING.xs },
 });

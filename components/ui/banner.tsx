@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   icon: { height: MIN_TOUCH_SIZE, justifyContent: "center" },
   texts: { flex: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
   textsWithoutAction: { paddingBottom: SPACING.md },
-  action: { alignSelf: "flex-start", justifyContent: "center" },
+  action: { alignSelf: "flex-start", justifyContent: "center", paddingVertical: SPACING.md },
   dismissButton: { alignItems: "center", justifyContent: "center" },
 });

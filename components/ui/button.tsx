@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING, type ColorName } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useColors } from "@/hooks/use-theme";
 
 const VARIANT_COLORS = {
@@ -37,6 +38,8 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  // An icon would be stranded at the edge beside a label that wraps.
+  const hasRoomForIcon = !useIsTextLarge();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -52,7 +55,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={foreground} />}
+      {!isBusy && icon && hasRoomForIcon && <Icon name={icon} size={20} color={foreground} />}
       <AppText
         variant={isCompact ? "label" : "headline"}
         color={foreground}

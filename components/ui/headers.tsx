@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useGoBack } from "@/hooks/use-go-back";
 
 const MAX_TITLE_SCALE = 1.3;
+const ACTIONS_WIDTH = 72;
 
 type HeaderProps = {
   title: string;
@@ -52,9 +53,11 @@ export function StackHeader({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  // Equal sides keep the title centred; without actions they leave it more room.
+  const sideWidth = { minWidth: children ? ACTIONS_WIDTH : MIN_TOUCH_SIZE };
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
-      <View style={styles.side}>
+      <View style={[styles.side, sideWidth]}>
         <IconButton
           icon={isModal ? "close" : "chevron-left"}
           label={t(isModal ? "common.close" : "common.back")}
@@ -70,7 +73,7 @@ export function StackHeader({
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={[styles.side, sideWidth, styles.actions]}>{children}</View>
     </View>
   );
 }
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
   },
   largeTitle: { flex: 1 },
   title: { flex: 1, textAlign: "center" },
-  side: { minWidth: 72, flexDirection: "row", gap: SPACING.sm },
+  side: { flexDirection: "row", gap: SPACING.sm },
   actions: { justifyContent: "flex-end" },
 });

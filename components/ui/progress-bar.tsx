@@ -34,7 +34,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={[styles.track, { backgroundColor: colors.fill }]}
+      style={[styles.track, { backgroundColor: colors.separator }]}
     >
       {fraction > 0 && (
         <Animated.View style={[styles.fill, { backgroundColor: colors.accent }, fillStyle]} />

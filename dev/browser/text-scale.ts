@@ -59,4 +59,6 @@ export function applyTextScale(scale: number): void {
   else observer.observe(document.body, { childList: true, subtree: true });
   scaleTexts();
   window.visualViewport?.dispatchEvent(new Event("resize"));
+  // A component may choose another font size once it has rendered with the new `fontScale`.
+  requestAnimationFrame(scaleTexts);
 }

@@ -5,7 +5,7 @@ import { StateHeading, type StateHeadingProps } from "@/components/ui/state-head
 import { SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
-/** Opens a step of an export or import, and announces it. */
+/** Opens one step of a task such as signing in or importing, and announces it. */
 export function StepHeading(props: StateHeadingProps): ReactElement {
   useAnnouncement(props.title);
   return (
