@@ -4,7 +4,7 @@ import { convertToUnitVector, type UnitVector } from "@/model/catalogue-blocks";
 import { getSortOrigin, type ShrineCursor, type ShrineQuery } from "@/model/search/shrine-query";
 import type { QueryPlan } from "@/store/catalogue/query-plan";
 import { buildFilterCondition, buildPatternCondition } from "@/store/catalogue/shrine-conditions";
-import { selectSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
+import { createCursor, selectSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
 export type PageRequest = {
@@ -14,8 +14,11 @@ export type PageRequest = {
   limit: number;
 };
 
-const MIN_BLOCK_COUNT = 4;
-const BLOCK_GROWTH_FACTOR = 3;
+/** Fewer would need a second round from far away, where many blocks are equally near. */
+const MIN_BLOCK_COUNT = 8;
+/** Names are regional, so the nearest blocks may hold fewer matches than the average. */
+const BLOCK_MARGIN_FACTOR = 3;
+const BLOCK_GROWTH_FACTOR = 2;
 
 export function buildMatchCondition(query: ShrineQuery, { patterns }: QueryPlan): SQL {
   const filterCondition = buildFilterCondition("shrines", query);
@@ -74,22 +77,40 @@ function selectPage(
   );
 }
 
-/** Widens the search by blocks until the page is full; the last round reads every shrine. */
+/**
+ * Widens the search by blocks until the page is full. Each round continues after the rows found so
+ * far, and the last reads every shrine.
+ */
 async function selectNearestPage(
   reader: QueryBuilder,
   request: PageRequest,
   origin: UnitVector,
+  blockCount: number,
 ): Promise<SortedShrine[]> {
   const { plan, cursor, limit } = request;
   const sortValue = buildSquaredChord(origin);
+  if (blockCount >= plan.blockCount) return selectPage(reader, request, sortValue);
+
+  const rows = await selectPage(
+    reader,
+    request,
+    sortValue,
+    buildBlockSource(origin, cursor, blockCount),
+  );
+  if (rows.length === limit) return rows;
+  const lastRow = rows.at(-1);
+  const laterRows = await selectNearestPage(
+    reader,
+    { ...request, cursor: lastRow ? createCursor(lastRow) : cursor, limit: limit - rows.length },
+    origin,
+    blockCount * BLOCK_GROWTH_FACTOR,
+  );
+  return [...rows, ...laterRows];
+}
+
+function estimateBlockCount({ plan, limit }: PageRequest): number {
   const matchesPerBlock = plan.matchCount / plan.blockCount;
-  let blockCount = MIN_BLOCK_COUNT + Math.ceil((2 * limit) / matchesPerBlock);
-  for (; blockCount < plan.blockCount; blockCount *= BLOCK_GROWTH_FACTOR) {
-    const source = buildBlockSource(origin, cursor, blockCount);
-    const rows = await selectPage(reader, request, sortValue, source);
-    if (rows.length === limit) return rows;
-  }
-  return selectPage(reader, request, sortValue);
+  return MIN_BLOCK_COUNT + Math.ceil((BLOCK_MARGIN_FACTOR * limit) / matchesPerBlock);
 }
 
 /**
@@ -110,5 +131,5 @@ export function selectCataloguePage(
   const origin = convertToUnitVector(position);
   return source
     ? selectPage(reader, request, buildSquaredChord(origin), source)
-    : selectNearestPage(reader, request, origin);
+    : selectNearestPage(reader, request, origin, estimateBlockCount(request));
 }

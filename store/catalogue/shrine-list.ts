@@ -15,7 +15,11 @@ import type { ShrineSummary } from "@/model/shrine";
 import { buildMatchCondition, selectCataloguePage } from "@/store/catalogue/catalogue-page";
 import { planShrineQuery, type QueryPlan } from "@/store/catalogue/query-plan";
 import { buildFilterCondition } from "@/store/catalogue/shrine-conditions";
-import { listCustomSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
+import {
+  createCursor,
+  listCustomSummaries,
+  type SortedShrine,
+} from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 
 const PAGE_SIZE = 50;
@@ -38,10 +42,6 @@ function calculateSortValue(shrine: ShrineSummary, query: ShrineQuery): SortedSh
   return origin
     ? calculateSquaredChord(convertToUnitVector(origin), convertToUnitVector(shrine))
     : createSortKey({ ...shrine, nameReading: "" }, query.language);
-}
-
-function createCursor({ shrine, value }: SortedShrine): ShrineCursor {
-  return { sortValue: value, id: shrine.id };
 }
 
 /** Returns a page of the catalogue's and the user's shrines whose name or reading matches. */

@@ -53,6 +53,10 @@ function createSummary(row: SummaryRow): ShrineSummary {
   };
 }
 
+export function createCursor({ shrine, value }: SortedShrine): ShrineCursor {
+  return { sortValue: value, id: shrine.id };
+}
+
 /** Selects catalogue shrines, each with the `value` of `column`. `clauses` starts with FROM. */
 export async function selectSummaries<Value>(
   reader: QueryBuilder,

@@ -74,6 +74,19 @@ describe("listShrines", () => {
     expect(await listShrineIds(store, query, 1)).toEqual(["kamo", "oi", id, "gaki", "kaga"]);
   });
 
+  it("fills a page from several rounds of blocks when a common name is rare nearby", async () => {
+    const shrines = range(4000).map((index) => ({
+      id: `${index}`,
+      nameEn: index % 100 === 0 || index >= 3000 ? "Suwa Jinja" : "Kamo Jinja",
+      lat: 30 + index / 400,
+      lng: 135,
+    }));
+    const store = await createCatalogueStore(shrines);
+    const query = { text: "suwa", sortOrder: "distance", origin: { lat: 29, lng: 135 } } as const;
+    const expectedIds = shrines.filter(({ nameEn }) => nameEn === "Suwa Jinja").map(({ id }) => id);
+    expect(await listShrineIds(store, query)).toEqual(expectedIds);
+  });
+
   it("searches and filters custom shrines", async () => {
     const store = await createCatalogueStore(SHRINES);
     const id = await addCustomShrine(store, { name: "オイナリサン" });
