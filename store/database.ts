@@ -27,6 +27,12 @@ export type Database = {
   close(): Promise<void>;
 };
 
+/** `cache_size` is in KiB. The default 2 MB holds little of what a search reads. */
+const CONNECTION_SETTINGS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -16000;`;
+
 function createQueryBuilder(executeStatement: SqliteConnection["executeStatement"]): QueryBuilder {
   return drizzle(async (sql, parameters, method) => {
     const rows = await executeStatement(sql, parameters);
@@ -41,7 +47,7 @@ function createQueryBuilder(executeStatement: SqliteConnection["executeStatement
  */
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   try {
-    await connection.executeScript("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;");
+    await connection.executeScript(CONNECTION_SETTINGS);
     await applyMigrations(connection, MIGRATIONS);
   } catch (error) {
     await connection.close();

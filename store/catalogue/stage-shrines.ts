@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { memoize } from "es-toolkit";
 
 import type { Catalogue, CatalogueShrine } from "@/model/catalogue";
-import { forEachBatch } from "@/model/catalogue-batches";
+import { forEachBatch, yieldIfDue } from "@/model/catalogue-batches";
 import { convertToUnitVector, partitionIntoBlocks } from "@/model/catalogue-blocks";
 import { calculateCellSize, MAX_PRECOMPUTED_ZOOM } from "@/model/map-grid";
 import { projectToMap } from "@/model/map-projection";
@@ -17,7 +17,11 @@ import type { Database } from "@/store/database";
 type ShrineRow = typeof shrines.$inferSelect;
 type ShrineRows = { shrine: ShrineRow; details: typeof shrineDetails.$inferSelect };
 
-const BLOCK_BATCH_SIZE = 2;
+/**
+ * About 1,200 shrines. Each commit rewrites pages all over the indexes, so smaller transactions
+ * multiply the bytes written; larger ones keep the screens' reads waiting.
+ */
+const BLOCKS_PER_TRANSACTION = 16;
 /** About 6 mm, so that rounding never leaves a shrine outside its block's box. */
 const BOX_TOLERANCE = 1e-9;
 /** The shares of the whole installation that have passed after the rows and after the grams. */
@@ -81,6 +85,16 @@ function createBlockRow(rows: ShrineRow[]): typeof shrineBlocks.$inferSelect {
   };
 }
 
+function stageBlocks(database: Database, rowsByBlock: ShrineRows[][]): Promise<void> {
+  const shrinesByBlock = rowsByBlock.map((rows) => rows.map((row) => row.shrine));
+  const detailRows = rowsByBlock.flat().map((row) => row.details);
+  return database.write("internal", async (transaction) => {
+    await insertStagingRows(transaction, shrines, shrinesByBlock.flat());
+    await insertStagingRows(transaction, shrineDetails, detailRows);
+    await insertStagingRows(transaction, shrineBlocks, shrinesByBlock.map(createBlockRow));
+  });
+}
+
 /** Sums the finest level from the shrines, and each coarser level from the one below it. */
 async function stageMapCells(database: Database): Promise<void> {
   const cells = getStagingName(mapCells);
@@ -114,18 +128,17 @@ export async function stageShrines(
   let stagedCount = 0;
 
   const blocks = await partitionIntoBlocks(catalogue.shrines);
-  await forEachBatch(blocks, BLOCK_BATCH_SIZE, async (batch) => {
-    const rowsByBlock = batch.map((block) =>
-      block.map((source) => createShrineRows(source, (stagedCount += 1), catalogue, createTerms)),
-    );
-    const shrinesByBlock = rowsByBlock.map((rows) => rows.map((row) => row.shrine));
-    const detailRows = rowsByBlock.flat().map((row) => row.details);
-    shrinesByBlock.flat().forEach((row) => addShrineTerms(termIndex, row));
-    await database.write("internal", async (transaction) => {
-      await insertStagingRows(transaction, shrines, shrinesByBlock.flat());
-      await insertStagingRows(transaction, shrineDetails, detailRows);
-      await insertStagingRows(transaction, shrineBlocks, shrinesByBlock.map(createBlockRow));
-    });
+  await forEachBatch(blocks, BLOCKS_PER_TRANSACTION, async (batch) => {
+    const rowsByBlock: ShrineRows[][] = [];
+    for (const block of batch) {
+      const rows = block.map((source) =>
+        createShrineRows(source, (stagedCount += 1), catalogue, createTerms),
+      );
+      rows.forEach((row) => addShrineTerms(termIndex, row.shrine));
+      rowsByBlock.push(rows);
+      await yieldIfDue();
+    }
+    await stageBlocks(database, rowsByBlock);
     onProgress((ROWS_FRACTION * stagedCount) / shrineCount);
   });
 

@@ -77,7 +77,7 @@ describe("installCatalogue", () => {
       downloadedAt: 0,
       onProgress(fraction) {
         fractions.push(fraction);
-        if (fraction < 0.6) reads.push(listShrineIds(store, {}));
+        if (fraction < 1) reads.push(listShrineIds(store, {}));
       },
     });
     expect(new Set((await Promise.all(reads)).flat())).toEqual(new Set(["old"]));
