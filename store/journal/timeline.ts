@@ -1,10 +1,10 @@
-import { and, desc, eq, inArray, isNull, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, inArray, sql, type SQL } from "drizzle-orm";
 
 import { createYearRange } from "@/model/date-range";
 import { createSearchPatterns } from "@/model/search/search-patterns";
 import { matchesPatterns } from "@/model/search/search-terms";
 import { createNotesMatcher, type VisitFilter } from "@/model/timeline";
-import { shrines } from "@/store/catalogue/catalogue-tables";
+import type { CalendarDate } from "@/model/visit";
 import { buildNameCondition } from "@/store/catalogue/shrine-conditions";
 import type { QueryBuilder } from "@/store/database";
 import {
@@ -16,20 +16,23 @@ import {
   type VisitPage,
 } from "@/store/journal/visit-pages";
 import { NEWEST_VISIT_FIRST } from "@/store/shrine-visits";
-import { customShrines, isLiveVisit, visits } from "@/store/user-tables";
+import { isLiveVisit, visits } from "@/store/user-tables";
 
 /** Small enough that matching one batch does not hold up a frame. */
 export const SEARCH_BATCH_SIZE = 250;
 
 export const VISIT_YEAR = sql<number>`cast(substr(${visits.visitDate}, 1, 4) as integer)`;
 
-type SearchCandidate = VisitCursor & {
-  notes: string;
-  isCatalogueMatch: boolean;
+type SearchCandidate = [
+  id: string,
+  visitDate: CalendarDate,
+  createdAt: number,
+  notes: string,
+  isCatalogueMatch: number | null,
   /** The names of a custom or unlisted shrine, which the catalogue's search terms lack. */
-  otherName: string | null;
-  otherNameEn: string | null;
-};
+  otherName: string | null,
+  otherNameEn: string | null,
+];
 
 function buildFilterCondition({ tag, year }: VisitFilter): SQL | undefined {
   return and(
@@ -38,40 +41,35 @@ function buildFilterCondition({ tag, year }: VisitFilter): SQL | undefined {
   );
 }
 
+/** Returns tuples, because Drizzle takes longer to map a row than SQLite takes to read it. */
 function listSearchCandidates(
   reader: QueryBuilder,
-  filter: VisitFilter,
-  cursor: VisitCursor | null,
+  condition: SQL | undefined,
+  isCatalogueMatch: SQL,
 ): Promise<SearchCandidate[]> {
-  const isCatalogueMatch = buildNameCondition(filter.text);
-  const isOtherShrine = isNull(shrines.id);
-  const snapshot = sql`iif(${isOtherShrine}, ${visits.shrineSnapshot}, null)`;
-  return reader
-    .select({
-      id: visits.id,
-      visitDate: visits.visitDate,
-      createdAt: visits.createdAt,
-      notes: visits.notes,
-      isCatalogueMatch: sql`${isCatalogueMatch}`.mapWith(Boolean),
-      otherName: sql<string | null>`coalesce(${customShrines.name}, ${snapshot} ->> 'name')`,
-      otherNameEn: sql<string | null>`${snapshot} ->> 'nameEn'`,
-    })
-    .from(visits)
-    .leftJoin(shrines, eq(shrines.id, visits.shrineId))
-    .leftJoin(
-      customShrines,
-      and(eq(customShrines.id, visits.shrineId), eq(customShrines.deleted, false)),
-    )
-    .where(
-      and(
-        isLiveVisit,
-        buildCursorCondition(cursor, "newestFirst"),
-        buildFilterCondition(filter),
-        or(ne(visits.notes, ""), isOtherShrine, isCatalogueMatch),
-      ),
-    )
-    .orderBy(...NEWEST_VISIT_FIRST)
-    .limit(SEARCH_BATCH_SIZE);
+  return reader.values<SearchCandidate>(sql`
+    select visits.id, visit_date, created_at, notes, ${isCatalogueMatch} as is_catalogue_match,
+      iif(shrines.id is null, coalesce(
+        (select name from custom_shrines where id = shrine_id and deleted = 0),
+        shrine_snapshot ->> 'name'), null),
+      iif(shrines.id is null, shrine_snapshot ->> 'nameEn', null)
+    from visits left join shrines on shrines.id = shrine_id
+    where ${and(isLiveVisit, condition)}
+      and (notes != '' or shrines.id is null or is_catalogue_match)
+    order by ${sql.join(NEWEST_VISIT_FIRST, sql`, `)} limit ${SEARCH_BATCH_SIZE}`);
+}
+
+function createCandidateCursor([id, visitDate, createdAt]: SearchCandidate): VisitCursor {
+  return { id, visitDate, createdAt };
+}
+
+function createCandidateMatcher(text: string): (candidate: SearchCandidate) => boolean {
+  const patterns = createSearchPatterns(text);
+  const matchesNotes = createNotesMatcher(text);
+  return ([, , , notes, isCatalogueMatch, ...otherNames]) =>
+    isCatalogueMatch === 1 ||
+    matchesNotes(notes) ||
+    otherNames.some((name) => name && matchesPatterns(name, patterns));
 }
 
 /**
@@ -83,19 +81,19 @@ async function findMatchingIds(
   filter: VisitFilter,
   cursor: VisitCursor | null,
 ): Promise<string[]> {
-  const patterns = createSearchPatterns(filter.text);
-  const matchesNotes = createNotesMatcher(filter.text);
-  const isMatch = ({ isCatalogueMatch, notes, otherName, otherNameEn }: SearchCandidate): boolean =>
-    isCatalogueMatch ||
-    matchesNotes(notes) ||
-    [otherName, otherNameEn].some((name) => name && matchesPatterns(name, patterns));
-
+  const isCatalogueMatch = buildNameCondition(filter.text);
+  const isMatch = createCandidateMatcher(filter.text);
   const ids: string[] = [];
   let batchCursor = cursor;
   do {
-    const candidates = await listSearchCandidates(reader, filter, batchCursor);
-    ids.push(...candidates.filter(isMatch).map((candidate) => candidate.id));
-    batchCursor = candidates[SEARCH_BATCH_SIZE - 1] ?? null;
+    const condition = and(
+      buildCursorCondition(batchCursor, "newestFirst"),
+      buildFilterCondition(filter),
+    );
+    const candidates = await listSearchCandidates(reader, condition, isCatalogueMatch);
+    ids.push(...candidates.filter(isMatch).map(([id]) => id));
+    const lastCandidate = candidates[SEARCH_BATCH_SIZE - 1];
+    batchCursor = lastCandidate ? createCandidateCursor(lastCandidate) : null;
   } while (batchCursor && ids.length < VISIT_PAGE_SIZE);
   return ids.slice(0, VISIT_PAGE_SIZE);
 }
