@@ -47,10 +47,11 @@ export function useShrineList(prefectureCode: number | null): ShrineListState {
     language,
   };
   const search = useShrineSearch(query);
+  // A count can read every shrine, and would delay the first page on the shared connection.
   const { data: shrineCount } = useStoreQuery(
     ["shrineCount", query],
     (reader) => countShrines(reader, query),
-    { keepsPreviousData: true },
+    { keepsPreviousData: true, isEnabled: search.isCurrent },
   );
 
   function clearPrefecture(): void {

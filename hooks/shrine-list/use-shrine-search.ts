@@ -7,6 +7,8 @@ import { listShrines } from "@/store/catalogue/shrine-list";
 export type ShrineSearch = {
   /** Undefined until the first page has loaded. */
   data: SearchSection[] | undefined;
+  /** False while `data` is undefined or belongs to the previous query. */
+  isCurrent: boolean;
   isError: boolean;
   refetch(): unknown;
   loadNextPage(): void;
@@ -25,6 +27,7 @@ export function useShrineSearch(query: ShrineQuery): ShrineSearch {
   const highlights = pages[0]?.highlights;
   return {
     data: highlights ? arrangeSearchSections(highlights, pages) : undefined,
+    isCurrent: result.isSuccess && !result.isPlaceholderData,
     isError: result.isError,
     refetch: result.refetch,
     loadNextPage() {

@@ -38,6 +38,15 @@ const BY_DISTANCE = [
 const BY_NAME = [...BY_DISTANCE].sort();
 
 describe("search", () => {
+  test("updates the count of shrines", async () => {
+    await renderList();
+    await screen.findByText("6 shrines");
+
+    searchFor("inari");
+
+    expect(await screen.findByText("2 shrines")).toBeOnTheScreen();
+  });
+
   test.each(["稲荷", "いなり", "inari"])(
     "lists only shrines whose name or reading contains %s",
     async (text) => {
