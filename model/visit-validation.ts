@@ -19,7 +19,7 @@ export type VisitErrorCode =
   | "notesTooLong"
   | "tooManyPhotos";
 
-function reportAs(code: VisitErrorCode): { error: VisitErrorCode } {
+function createErrorOptions(code: VisitErrorCode): { error: VisitErrorCode } {
   return { error: code };
 }
 
@@ -39,18 +39,21 @@ export function createVisitSchema(
   const maxPhotoCount = Math.max(MAX_PHOTO_COUNT, initialContent.photos.length);
   return z.object({
     visitDate: z.iso
-      .date(reportAs("dateInvalid"))
-      .refine((date) => date >= MIN_VISIT_DATE, reportAs("dateTooEarly"))
+      .date(createErrorOptions("dateInvalid"))
+      .refine((date) => date >= MIN_VISIT_DATE, createErrorOptions("dateTooEarly"))
       .refine(
         (date) => date === initialContent.visitDate || date <= getToday(),
-        reportAs("dateInFuture"),
+        createErrorOptions("dateInFuture"),
       ),
-    rating: z.int(reportAs("ratingRequired")).min(1).max(MAX_RATING),
+    rating: z.int(createErrorOptions("ratingRequired")).min(1).max(MAX_RATING),
     notes: z
       .string()
-      .refine((notes) => countCodePoints(notes) <= MAX_NOTES_LENGTH, reportAs("notesTooLong"))
+      .refine(
+        (notes) => countCodePoints(notes) <= MAX_NOTES_LENGTH,
+        createErrorOptions("notesTooLong"),
+      )
       .trim(),
     tags: z.array(z.enum(VISIT_TAGS)),
-    photos: z.array(z.custom<Photo>()).max(maxPhotoCount, reportAs("tooManyPhotos")),
+    photos: z.array(z.custom<Photo>()).max(maxPhotoCount, createErrorOptions("tooManyPhotos")),
   });
 }

@@ -16,7 +16,7 @@ type BookCaptionProps = {
   entry: GoshuinEntry;
   index: number;
   totalCount: number;
-  onTurnTo(index: number): void;
+  onSelectPage(index: number): void;
 };
 
 /** Names the open page, between buttons that turn pages without a swipe. */
@@ -24,7 +24,7 @@ export function BookCaption({
   entry,
   index,
   totalCount,
-  onTurnTo,
+  onSelectPage,
 }: BookCaptionProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -35,7 +35,7 @@ export function BookCaption({
       <Touchable
         aria-label={t("goshuin.previous")}
         disabled={index === 0}
-        onPress={() => onTurnTo(index - 1)}
+        onPress={() => onSelectPage(index - 1)}
       >
         <IconCircle icon="chevron-left" />
       </Touchable>
@@ -56,7 +56,7 @@ export function BookCaption({
       <Touchable
         aria-label={t("goshuin.next")}
         disabled={index >= totalCount - 1}
-        onPress={() => onTurnTo(index + 1)}
+        onPress={() => onSelectPage(index + 1)}
       >
         <IconCircle icon="chevron-right" />
       </Touchable>

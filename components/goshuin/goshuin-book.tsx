@@ -36,7 +36,7 @@ export function GoshuinBook({
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
   const [frameHeight, setFrameHeight] = useState(height);
   const formatLabel = useGoshuinLabel(totalCount);
-  const { listRef, position, currentIndex, handleScroll, turnTo } = useBookPaging(
+  const { listRef, position, currentIndex, handleScroll, scrollToPage } = useBookPaging(
     entries.length,
     width,
   );
@@ -47,8 +47,8 @@ export function GoshuinBook({
     Math.min(width * MAX_PAGE_WIDTH_FRACTION, freeHeight * PAGE_ASPECT_RATIO),
   );
 
-  function turnAndAnnounce(index: number): void {
-    void turnTo(index);
+  function selectPage(index: number): void {
+    void scrollToPage(index);
     const entry = entries[index];
     if (entry) AccessibilityInfo.announceForAccessibility(formatLabel(entry, index));
   }
@@ -97,7 +97,7 @@ export function GoshuinBook({
           entry={currentEntry}
           index={currentIndex}
           totalCount={totalCount}
-          onTurnTo={turnAndAnnounce}
+          onSelectPage={selectPage}
         />
       )}
     </ScrollView>

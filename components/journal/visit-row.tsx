@@ -91,7 +91,7 @@ export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps
           </View>
         )}
       </View>
-      <FadingCover photo={selectCoverPhoto(visit.photos)} />
+      <FadingCover photo={selectCoverPhoto(visit.photos) ?? visit.photos[0]} />
     </Touchable>
   );
 }

@@ -15,7 +15,7 @@ import type { DateRange } from "@/model/date-range";
 
 const MAP_HEIGHT = 260;
 
-/** Room for the pins and labels at the edge of the camera's bounds. */
+/** Padding for the pins and labels at the edge of the camera's bounds. */
 const CARD_INSETS = { top: 32, right: 64, bottom: 44, left: 64 };
 
 type RangeMapProps = { range: DateRange; hasRoute: boolean };

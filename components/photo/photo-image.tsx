@@ -3,7 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
+import { SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 import type { Photo } from "@/model/visit";
 import { useServices } from "@/platform/services-context";
@@ -39,6 +41,16 @@ export function PhotoImage({
         style={[styles.frame, { backgroundColor: colors.fill }, style]}
       >
         <Icon name="cloud-download-outline" color="textSecondary" />
+        {resolution === "full" && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.notice}
+          >
+            {t("photo.notDownloaded")}
+          </AppText>
+        )}
       </View>
     );
   }
@@ -62,4 +74,5 @@ export function PhotoImage({
 
 const styles = StyleSheet.create({
   frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  notice: { padding: SPACING.sm, textAlign: "center" },
 });

@@ -8,10 +8,13 @@ import { RADIUS, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 import type { Photo } from "@/model/visit";
 
-/** Returns a function that completes the label of a tile's control with the goshuin mark. */
+/** Returns a function that completes the label of a tile's control with the photo's states. */
 export function useTileLabel(): (photo: Photo, label: string) => string {
   const { t } = useTranslation();
-  return (photo, label) => (photo.isGoshuin ? t("photo.goshuinLabel", { label }) : label);
+  return (photo, baseLabel) => {
+    const label = photo.isGoshuin ? t("photo.goshuinLabel", { label: baseLabel }) : baseLabel;
+    return photo.hasLocalFile ? label : t("photo.notDownloadedLabel", { label });
+  };
 }
 
 type PhotoTileProps = { photo: Photo; size: number };

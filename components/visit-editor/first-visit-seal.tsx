@@ -65,7 +65,7 @@ function SealCard({ seal: { milestone, shrine } }: { seal: EarnedSeal }): ReactE
 
   const cardColors = { backgroundColor: colors.paper, boxShadow: `0 8px 40px ${colors.shadow}` };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.shadow }]}>
       <View style={[styles.card, cardColors, { borderColor: colors.separator }]}>
         <Animated.View style={stampStyle}>
           <Seal inscription={INSCRIPTIONS[milestone]} label={t("shrine.visited")} size={132} />

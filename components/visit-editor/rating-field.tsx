@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Star } from "@/components/ui/rating-stars";
 import { Touchable } from "@/components/ui/touchable";
 import { FieldRow } from "@/components/visit-editor/field-row";
-import { MIN_TOUCH_SIZE } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useVisitField, type VisitFieldProps } from "@/hooks/visit-editor/use-visit-field";
 import { MAX_RATING } from "@/model/visit";
 
@@ -60,6 +60,7 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  stars: { flexDirection: "row" },
+  // The targets are wider than their glyphs; these margins keep one line at a width of 320.
+  stars: { flexDirection: "row", marginLeft: -SPACING.xs, marginRight: -SPACING.sm },
   star: { alignItems: "center", justifyContent: "center" },
 });

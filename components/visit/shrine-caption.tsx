@@ -5,15 +5,17 @@ import { ShrineAvatar } from "@/components/shrine/shrine-avatar";
 import { OriginBadge } from "@/components/shrine/shrine-badges";
 import { ShrineName } from "@/components/shrine/shrine-name";
 import { SPACING } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import type { ShrineIdentity } from "@/model/shrine";
 
 type ShrineCaptionProps = { shrine: ShrineIdentity; isVisited: boolean; accessory?: ReactNode };
 
 /** The card row that says which shrine a visit or an album belongs to. */
 export function ShrineCaption({ shrine, isVisited, accessory }: ShrineCaptionProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      <ShrineAvatar isVisited={isVisited} />
+      {!isTextLarge && <ShrineAvatar isVisited={isVisited} />}
       <View style={styles.names}>
         <ShrineName shrine={shrine} />
         <OriginBadge origin={shrine.origin} />

@@ -19,7 +19,7 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.summary}>
-      <AppText role="heading" variant="title" isMincho maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="title" isMincho maxFontSizeMultiplier={1.3}>
         {formatCalendarDate(visit.visitDate, "full", language)}
       </AppText>
       <View style={styles.line}>

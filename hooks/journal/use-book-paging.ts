@@ -15,7 +15,7 @@ type BookPaging = {
   position: SharedValue<number>;
   currentIndex: number;
   handleScroll: ScrollHandlerProcessed;
-  turnTo(index: number): Promise<void>;
+  scrollToPage(index: number): Promise<void>;
 };
 
 /** Follows a horizontal list of `pageCount` pages, each `slotWidth` wide. */
@@ -42,7 +42,7 @@ export function useBookPaging(pageCount: number, slotWidth: number): BookPaging 
     position,
     currentIndex: clampIndex(nearestIndex),
     handleScroll,
-    async turnTo(requestedIndex) {
+    async scrollToPage(requestedIndex) {
       const index = clampIndex(requestedIndex);
       setNearestIndex(index);
       const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();

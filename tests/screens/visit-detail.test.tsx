@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import * as notFoundModule from "@/components/ui/not-found-screen";
-import { visits } from "@/store/user-tables";
+import { photos, visits } from "@/store/user-tables";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { getExistingVisit } from "@/tests/support/visit-edits";
@@ -31,6 +31,22 @@ test("a visit shows its full date, stars, tags, notes and photos", async () => {
   expect(screen.getByText("Festival")).toBeOnTheScreen();
   expect(screen.getByText("Drums until midnight")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Photo 2 of 2, goshuin" })).toBeOnTheScreen();
+});
+
+test("a photo that a restore has not downloaded says so", async () => {
+  await renderVisit(
+    { pictures: ["sunset"] },
+    {
+      prepare: (store) =>
+        store.database.write("internal", async (transaction) => {
+          await transaction.update(photos).set({ hasLocalFile: false });
+        }),
+    },
+  );
+
+  expect(
+    screen.getByRole("button", { name: "Photo 1 of 1, not downloaded yet" }),
+  ).toBeOnTheScreen();
 });
 
 test("the shrine row opens the shrine", async () => {
