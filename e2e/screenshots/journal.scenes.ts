@@ -3,6 +3,7 @@ import type { Seed } from "@/dev/demo/seed";
 
 import type { AppDriver } from "../support/app-driver";
 import { defineScene } from "../support/scene";
+import { LONG_NAMED_SHRINE } from "../support/visit-steps";
 
 const CUSTOM_SHRINE = { id: "custom-1", name: "裏山の祠", prefectureCode: 26, lat: 35, lng: 135.7 };
 
@@ -10,14 +11,7 @@ const SPARSE_SEED: Seed = {
   customShrines: [CUSTOM_SHRINE],
   visits: [
     {
-      shrine: {
-        id: "removed",
-        prefectureCode: 29,
-        lat: 34.44,
-        lng: 135.83,
-        name: "天手長男神社奥宮飛鳥川上坐宇須多岐比賣命神社",
-        nameEn: "Asukakawakami ni Imasu Usutakihime no Mikoto Jinja Okumiya",
-      },
+      shrine: LONG_NAMED_SHRINE,
       tags: ["goshuin", "omikuji", "festival", "new_year"],
       pictures: ["night"],
     },

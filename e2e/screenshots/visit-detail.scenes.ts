@@ -5,7 +5,7 @@ import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
 
 import { defineScene } from "../support/scene";
 import { signIn } from "../support/sign-in";
-import { SHRINE_ID, SHRINE_NAME } from "../support/visit-steps";
+import { LONG_NAMED_SHRINE, SHRINE_ID, SHRINE_NAME } from "../support/visit-steps";
 
 const VISIT_ROUTE = `/visit/${getSeedVisitId(0)}`;
 const ALBUM_ROUTE = `/shrine/${SHRINE_ID}/album`;
@@ -31,18 +31,38 @@ defineScene("visit-delete-dialog", async (app, capture) => {
 });
 
 defineScene("visit-no-longer-listed", async (app) => {
-  const shrine = { id: "removed", name: "古宮神社", prefectureCode: 26, lat: 35, lng: 135.7 };
-  await app.open({ route: VISIT_ROUTE, seed: { visits: [{ shrine }] } });
+  await app.open({ route: VISIT_ROUTE, seed: { visits: [{ shrine: LONG_NAMED_SHRINE }] } });
   await app.getText("shrine.unlisted").waitFor();
 });
 
-defineScene("visit-backup-failed", async (app) => {
+defineScene("visit-backup-failed", async (app, capture) => {
   await app.page.route("**/api/visits/*", (route) => route.fulfill({ status: 400 }));
   await app.open({ route: "/settings", seed: { visits: [{ shrine: SHRINE_NAME }] } });
   await signIn(app, `visitor-${randomUUID()}@example.com`);
   await app.getText("backup.failure.refused").waitFor();
-  await app.open({ route: VISIT_ROUTE });
+  await app.openTab("visits");
+  const failureIcon = app.page.getByRole("img", { name: app.t("visit.backupFailed.title") });
+  await capture("visits-backup-failed", failureIcon);
+  await failureIcon.click();
   await app.getText("visit.backupFailed.title").waitFor();
+});
+
+defineScene("visit-awaiting-download", async (app, capture) => {
+  const email = `visitor-${randomUUID()}@example.com`;
+  const visit: SeedVisit = { shrine: SHRINE_NAME, pictures: ["day", "goshuin"] };
+  await app.open({ route: "/settings", seed: { visits: [visit] } });
+  await signIn(app, email);
+  await app.getText("backup.done").waitFor();
+  await app.getText("signOut.action").click();
+  await app.getDialogButton("deleteAll.confirm").click();
+  await app.page.route("**/api/photos/*", () => {});
+  await signIn(app, email);
+  await app.openTab("visits");
+  await capture("visits-awaiting-download", app.page.getByRole("button", { name: SHRINE_NAME }));
+  await app.page.getByRole("radio", { name: app.t("visits.view.goshuin") }).click();
+  await capture("goshuin-awaiting-download");
+  await app.page.getByRole("button", { name: /2026/ }).click();
+  await app.getButton("common.edit").waitFor();
 });
 
 defineScene("album-empty", async (app) => {

@@ -14,6 +14,9 @@ import {
 
 const EDITOR_ROUTE = `/visit-editor?visitId=${getSeedVisitId(0)}`;
 
+/** The import scene never finishes encoding an image of this width. */
+const STALLED_IMAGE_WIDTH = 701;
+
 const NOTES = {
   en: "Snow on the lantern steps. Floated a water fortune and drew great luck.",
   ja: "灯籠の石段に雪が積もっていた。水みくじは大吉。",
@@ -78,6 +81,32 @@ defineScene("editor-waiting-draft", async (app, capture) => {
   await capture("editor-restored");
   await app.open({ route: EDITOR_ROUTE });
   await app.getText("visit.draft.waiting.title").waitFor();
+});
+
+defineScene("editor-save-failed", async (app, capture) => {
+  const seed = { visits: [{ shrine: "貴船神社", visitDate: "2017-11-23" }] };
+  await openNewVisit(app, { seed });
+  await capture("editor-recent-date");
+  await app.page.getByRole("button", { name: /2017/ }).click();
+  await getStar(app, 5).click();
+  await app.setSwitches({ databaseFault: "error" });
+  await app.getButton("common.save").click();
+  await app.getText("visit.editor.saveFailed.title").waitFor();
+});
+
+defineScene("editor-importing", async (app) => {
+  await openNewVisit(app);
+  const image = await createImageFile();
+  const wideImage = await createImageFile({ width: STALLED_IMAGE_WIDTH });
+  await app.page.evaluate((stalledWidth) => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      if (this.width !== stalledWidth) toBlob.apply(this, args);
+    };
+  }, STALLED_IMAGE_WIDTH);
+  await pickFromGallery(app, [image, image, wideImage, image]);
+  await getPhotoTile(app, 2, 2).waitFor();
+  return app.page.getByRole("progressbar");
 });
 
 defineScene("editor-twenty-photos", async (app) => {

@@ -5,6 +5,16 @@ import type { AppDriver, OpenOptions } from "./app-driver";
 export const SHRINE_NAME = "八坂神社";
 export const SHRINE_ID = "yasaka-jinja";
 
+/** A shrine that no catalogue lists, with a name longer than any real one. */
+export const LONG_NAMED_SHRINE = {
+  id: "removed",
+  name: "天手長男神社奥宮飛鳥川上坐宇須多岐比賣命神社",
+  nameEn: "Asukakawakami ni Imasu Usutakihime no Mikoto Jinja Okumiya",
+  prefectureCode: 29,
+  lat: 34.44,
+  lng: 135.83,
+};
+
 /** Opens the editor of a new visit from the shrine's page. */
 export async function openNewVisit(app: AppDriver, options: OpenOptions = {}): Promise<void> {
   await app.open({ route: `/shrine/${SHRINE_ID}`, ...options });
