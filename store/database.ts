@@ -31,7 +31,8 @@ export type Database = {
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
-  PRAGMA cache_size = -16000;`;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;`;
 
 function createQueryBuilder(executeStatement: SqliteConnection["executeStatement"]): QueryBuilder {
   return drizzle(async (sql, parameters, method) => {

@@ -17,6 +17,7 @@ import {
 import { applyShrineRedirects } from "@/store/catalogue/shrine-redirects";
 import { stageShrines } from "@/store/catalogue/stage-shrines";
 import {
+  createStagingIndexes,
   createStagingTables,
   dropInactiveTables,
   insertStagingRows,
@@ -80,6 +81,7 @@ export async function installCatalogue(
     await createStagingTables(database);
     await stageReferenceData(database, catalogue, downloadedAt);
     await stageShrines(database, catalogue, onProgress);
+    await createStagingIndexes(database);
     await database.write("catalogue", async (transaction) => {
       await swapStagingTables(transaction);
       await applyShrineRedirects(transaction);

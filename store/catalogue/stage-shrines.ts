@@ -17,11 +17,8 @@ import type { Database } from "@/store/database";
 type ShrineRow = typeof shrines.$inferSelect;
 type ShrineRows = { shrine: ShrineRow; details: typeof shrineDetails.$inferSelect };
 
-/**
- * About 1,200 shrines. Each commit rewrites pages all over the indexes, so smaller transactions
- * multiply the bytes written; larger ones keep the screens' reads waiting.
- */
-const BLOCKS_PER_TRANSACTION = 16;
+/** About 600 shrines. A larger transaction keeps the screens' reads waiting. */
+const BLOCKS_PER_TRANSACTION = 8;
 /** About 6 mm, so that rounding never leaves a shrine outside its block's box. */
 const BOX_TOLERANCE = 1e-9;
 /** The shares of the whole installation that have passed after the rows and after the grams. */

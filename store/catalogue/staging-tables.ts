@@ -1,12 +1,24 @@
 import { getTableColumns, getTableName, sql, type Name } from "drizzle-orm";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
+import { yieldIfDue } from "@/model/catalogue-batches";
 import * as catalogueTables from "@/store/catalogue/catalogue-tables";
 import type { Database, QueryBuilder } from "@/store/database";
 
 const TABLE_NAMES = Object.values(catalogueTables).map((table) => getTableName(table));
 const STAGING_PREFIX = "staging_";
 const RETIRED_PREFIX = "retired_";
+
+const { searchGrams, shrines } = catalogueTables;
+
+/** The sort keys' indexes cover `nameTerms`, so that a scan in name order reads no table row. */
+const UNIQUE_INDEXES: [SQLiteTable, SQLiteColumn[]][] = [
+  [shrines, [shrines.id]],
+  [shrines, [shrines.sortKeyJa, shrines.id, shrines.nameTerms]],
+  [shrines, [shrines.sortKeyEn, shrines.id, shrines.nameTerms]],
+  [shrines, [shrines.prefectureCode, shrines.number]],
+  [searchGrams, [searchGrams.field, searchGrams.gram]],
+];
 
 export function getStagingName(table: SQLiteTable): Name {
   return sql.identifier(STAGING_PREFIX + getTableName(table));
@@ -50,6 +62,21 @@ export async function insertStagingRows<Table extends SQLiteTable>(
   await transaction.run(sql`
     insert into ${getStagingName(table)} (${sql.join(names, sql`, `)})
     select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(tuples)})`);
+}
+
+/** Runs after the last insert: an existing index would be rewritten in large part by every commit. */
+export async function createStagingIndexes(database: Database): Promise<void> {
+  // An index keeps its name when its table is renamed, so the name has to differ in each update.
+  const [schemaVersion] = await database.reader.get<[number]>(sql`pragma schema_version`);
+  for (const [table, columns] of UNIQUE_INDEXES) {
+    const columnNames = columns.map((column) => column.name);
+    const indexName = [getTableName(table), "by", columnNames[0], schemaVersion].join("_");
+    await yieldIfDue();
+    await database.write("internal", (transaction) =>
+      transaction.run(sql`create unique index ${sql.identifier(indexName)}
+        on ${getStagingName(table)} (${sql.raw(columnNames.join())})`),
+    );
+  }
 }
 
 /** Only renames, so the transaction is short at any catalogue size. */

@@ -1,6 +1,6 @@
 /**
- * Every index is a table constraint, because an update builds copies of these tables and renames
- * them: constraints follow a renamed table, while named indexes would collide.
+ * An update fills copies of these tables and renames them. The indexes of `shrines` and
+ * `search_grams` are built on those copies; see `createStagingIndexes`.
  */
 export const CATALOGUE_MIGRATION = `
 CREATE TABLE catalogue_meta (
@@ -56,7 +56,7 @@ CREATE TABLE shrines (
   number INTEGER PRIMARY KEY,
   name_terms TEXT NOT NULL,
   alias_terms TEXT NOT NULL,
-  id TEXT NOT NULL UNIQUE,
+  id TEXT NOT NULL,
   prefecture_code INTEGER NOT NULL,
   prominence INTEGER NOT NULL,
   x REAL NOT NULL,
@@ -71,10 +71,7 @@ CREATE TABLE shrines (
   name TEXT NOT NULL,
   name_en TEXT NOT NULL,
   municipality TEXT NOT NULL,
-  municipality_en TEXT NOT NULL,
-  UNIQUE (sort_key_ja, id, name_terms),
-  UNIQUE (sort_key_en, id, name_terms),
-  UNIQUE (prefecture_code, number)
+  municipality_en TEXT NOT NULL
 );
 
 CREATE TABLE shrine_details (
@@ -89,8 +86,7 @@ CREATE TABLE search_grams (
   gram TEXT NOT NULL,
   shrine_count INTEGER NOT NULL,
   is_rare INTEGER NOT NULL,
-  shrine_numbers TEXT NOT NULL,
-  PRIMARY KEY (field, gram)
+  shrine_numbers TEXT NOT NULL
 );
 
 CREATE TABLE shrine_blocks (

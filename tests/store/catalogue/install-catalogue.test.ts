@@ -66,6 +66,16 @@ describe("installBundledCatalogue", () => {
 });
 
 describe("installCatalogue", () => {
+  it("keeps one set of indexes after installing the same version again", async () => {
+    const store = await createCatalogueStore([{ id: "old" }]);
+    const countIndexes = () =>
+      store.database.reader.get(sql`select count(*) from pragma_index_list('shrines')`);
+    expect(await countIndexes()).toEqual([4]);
+    const shrines = [createCatalogueShrine({ id: "new" })];
+    await installCatalogue(store.database, createCatalogue({ shrines }), { downloadedAt: 0 });
+    expect(await countIndexes()).toEqual([4]);
+  });
+
   it("serves the old catalogue until the swap, and reports rising progress", async () => {
     const store = await createCatalogueStore([{ id: "old" }]);
     const shrines = range(600).map((index) =>
