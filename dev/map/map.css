@@ -15,6 +15,7 @@
   z-index: 1;
 }
 
+.map [data-layer="location"],
 .map [data-layer="selection"] {
   z-index: 2;
 }

@@ -13,6 +13,8 @@ type MapProblemState = { problem: MapProblem | null; setLoadState(state: MapLoad
 export function useMapProblem(): MapProblemState {
   const isOnline = useIsOnline();
   const [loadState, setLoadState] = useState<MapLoadState>("loading");
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (loadState === "loaded" && !hasLoaded) setHasLoaded(true);
 
   useEffect(() => {
     if (isOnline || loadState !== "loading") return;
@@ -21,5 +23,7 @@ export function useMapProblem(): MapProblemState {
   }, [isOnline, loadState]);
 
   if (loadState !== "failed") return { problem: null, setLoadState };
-  return { problem: isOnline ? "failed" : "offline", setLoadState };
+  if (!isOnline) return { problem: "offline", setLoadState };
+  // Mapbox reports "loaded" only once, so nothing would clear the error of a later tile.
+  return { problem: hasLoaded ? null : "failed", setLoadState };
 }

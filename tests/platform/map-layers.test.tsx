@@ -63,12 +63,14 @@ test("drops a colliding label but never its pin", () => {
   });
 });
 
-test("labels clusters with their shrine count", () => {
+test("labels clusters with their shrine count, in thousands from 1,000", () => {
+  const count = ["get", "shrineCount"];
+  const thousands = ["concat", ["to-string", ["round", ["/", count, 1000]]], "K"];
   renderMap();
 
   expect(getPropsById("cluster-counts")).toMatchObject({
     filter: ["==", ["get", "kind"], "cluster"],
-    style: { textField: ["to-string", ["get", "shrineCount"]] },
+    style: { textField: ["step", count, ["to-string", count], 1000, thousands] },
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { KYOTO_POSITION, SYSTEM_SETTINGS_URL } from "@/dev/stand-ins/simulated-device";
 import { calculateDistance, MAIN_ISLANDS_BOUNDS } from "@/model/geo";
@@ -136,4 +136,13 @@ test("a banner says when the map cannot load offline", async () => {
   await renderMap({ switches: { isOffline: true } });
 
   expect(await screen.findByText("Map unavailable offline")).toBeOnTheScreen();
+});
+
+test("a failed tile leaves no banner over a loaded map while online", async () => {
+  await renderMap();
+  await screen.findByRole("button", { name: "Yasaka Jinja, unvisited" });
+
+  fireEvent(screen.getByTestId("map"), "loadStateChange", "failed");
+
+  expect(screen.queryByText("Couldn’t load the map")).not.toBeOnTheScreen();
 });

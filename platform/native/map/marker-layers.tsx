@@ -14,6 +14,14 @@ const FONT_STACK = ["DIN Pro Medium", "Arial Unicode MS Regular"];
 const HITBOX = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
 const IS_CLUSTER = ["==", ["get", "kind"], "cluster"] as const;
 const IS_SHRINE = ["==", ["get", "kind"], "shrine"] as const;
+/** Five digits would overflow a cluster, so 17,200 reads "17K". */
+const COUNT_TEXT = [
+  "step",
+  ["get", "shrineCount"],
+  ["to-string", ["get", "shrineCount"]],
+  1000,
+  ["concat", ["to-string", ["round", ["/", ["get", "shrineCount"], 1000]]], "K"],
+] as const;
 
 type MarkerLayersProps = Pick<
   MapViewProps,
@@ -75,9 +83,9 @@ export function MarkerLayers(props: MarkerLayersProps): ReactElement {
           id="cluster-counts"
           filter={IS_CLUSTER}
           style={{
-            textField: ["to-string", ["get", "shrineCount"]],
+            textField: COUNT_TEXT,
             textFont: FONT_STACK,
-            textSize: ["step", ["get", "shrineCount"], 13, 1000, 11],
+            textSize: 13,
             textColor: [
               "match",
               ["get", "status"],
