@@ -38,7 +38,6 @@ export function CodeStep({ signIn, resendAt }: CodeStepProps): ReactElement {
         inputMode="numeric"
         autoComplete="one-time-code"
         error={signIn.errorMessage}
-        maxFontSizeMultiplier={1.4}
         style={styles.code}
         onChangeText={changeCode}
       />

@@ -26,7 +26,6 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        maxFontSizeMultiplier={1.5}
         error={signIn.errorMessage}
         onChangeText={signIn.setEmail}
         onSubmitEditing={signIn.sendCode}

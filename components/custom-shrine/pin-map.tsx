@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { MapProblemBadge } from "@/components/map/map-problem-badge";
 import { AppMap } from "@/components/ui/app-map";
 import { Icon } from "@/components/ui/icon";
 import { RADIUS } from "@/constants/theme";
 import { useUserLocation } from "@/hooks/location/use-user-location";
+import { useMapProblem } from "@/hooks/map/use-map-problem";
 import { MAIN_ISLANDS_BOUNDS, type Coordinates } from "@/model/geo";
 import { STREET_ZOOM, type MapCamera, type MapMarker, type MapViewport } from "@/model/map";
 
@@ -21,6 +23,7 @@ type PinMapProps = {
 export function PinMap({ initialPosition, markers, onViewportChange }: PinMapProps): ReactElement {
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const { position } = useUserLocation();
+  const { problem, setLoadState } = useMapProblem();
   const [camera] = useState<MapCamera>(
     initialPosition
       ? { center: initialPosition, zoom: STREET_ZOOM }
@@ -34,7 +37,9 @@ export function PinMap({ initialPosition, markers, onViewportChange }: PinMapPro
         markers={markers}
         userPosition={position}
         onViewportChange={onViewportChange}
+        onLoadStateChange={setLoadState}
       />
+      {problem && <MapProblemBadge problem={problem} />}
       <View style={styles.pin}>
         <Icon name="map-marker" size={PIN_SIZE} color="accent" />
       </View>

@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING } from "@/constants/theme";
 import type { ShrineActions } from "@/hooks/shrine/use-shrine-actions";
+import { MIN_DENSE_ROW_WIDTH, useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useColors } from "@/hooks/use-theme";
 import type { ShrineDetail } from "@/model/shrine";
 
@@ -15,11 +16,16 @@ type TileProps = { icon: IconName; label: string; onPress(): void };
 
 function Tile({ icon, label, onPress }: TileProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge(MIN_DENSE_ROW_WIDTH);
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: colors.card }]}
+      style={[
+        styles.tile,
+        isTextLarge ? styles.labelWidth : styles.equalWidth,
+        { backgroundColor: colors.card },
+      ]}
     >
       <Icon name={icon} size={24} color="accent" />
       <AppText variant="captionStrong">{label}</AppText>
@@ -58,7 +64,9 @@ const styles = StyleSheet.create({
     minWidth: 60,
     alignItems: "center",
     gap: 2,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
+  labelWidth: { paddingHorizontal: SPACING.sm },
+  equalWidth: { flexBasis: 0 },
 });

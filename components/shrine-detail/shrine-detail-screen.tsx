@@ -42,7 +42,11 @@ export function ShrineDetailScreen({ shrine, visits }: ShrineWithVisits): ReactE
         <View style={styles.content}>
           <ShrineHeading shrine={shrine} />
           {shrine.origin === "unlisted" && (
-            <Banner icon="information-outline" title={t("detail.unlisted.message")} />
+            <Banner
+              icon="information-outline"
+              title={t("detail.unlisted.title")}
+              message={t("detail.unlisted.message")}
+            />
           )}
           <ActionTiles shrine={shrine} actions={actions} />
           <VisitSummary shrineId={shrine.id} visits={visits} />

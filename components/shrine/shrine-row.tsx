@@ -9,12 +9,9 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
-import { useIsTextLarge } from "@/hooks/use-is-text-large";
+import { MIN_DENSE_ROW_WIDTH, useIsTextLarge } from "@/hooks/use-is-text-large";
 import { calculateDistance, formatDistance, type Coordinates } from "@/model/geo";
 import type { ShrineSummary } from "@/model/shrine";
-
-/** In a narrower window, a status column leaves the name one word per line. */
-const MIN_STATUS_COLUMN_WINDOW_WIDTH = 340;
 
 type ShrineRowProps = {
   shrine: ShrineSummary;
@@ -38,7 +35,7 @@ export function ShrineRow({
   onPress,
 }: ShrineRowProps): ReactElement {
   const { t } = useTranslation();
-  const isStacked = useIsTextLarge(MIN_STATUS_COLUMN_WINDOW_WIDTH) || accessory !== undefined;
+  const isStacked = useIsTextLarge(MIN_DENSE_ROW_WIDTH) || accessory !== undefined;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {avatar ?? <ShrineAvatar isVisited={shrine.isVisited} />}

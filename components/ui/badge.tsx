@@ -15,7 +15,12 @@ export function Badge({ label, icon, tone = "accent" }: BadgeProps): ReactElemen
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="captionStrong" color={color} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -29,6 +29,8 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        // One line cannot wrap, so larger text would hide most of its value.
+        maxFontSizeMultiplier={inputProps.multiline ? undefined : 1.5}
         {...inputProps}
         style={[
           styles.input,

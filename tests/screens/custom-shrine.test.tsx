@@ -27,6 +27,12 @@ async function chooseMenuItem(name: string) {
   await userEvent.press(screen.getByRole("menuitem", { name }));
 }
 
+test("offline, the editor says why its map is blank", async () => {
+  await renderWithCatalogue({ route: "/custom-shrine-editor", switches: { isOffline: true } });
+
+  expect(await screen.findByText("Map unavailable offline")).toBeOnTheScreen();
+});
+
 test("a shrine added from an empty search takes the searched name", async () => {
   await renderWithCatalogue({ route: "/list" });
   fireEvent.changeText(screen.getByLabelText("Search shrines"), "森の祠");

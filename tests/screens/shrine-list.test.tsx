@@ -109,6 +109,14 @@ describe("sort order", () => {
     await waitForTitles(BY_NAME);
   });
 
+  test("becomes distance when the user takes up the offer of location", async () => {
+    await renderList({ switches: { locationPermission: "undetermined" } });
+
+    await userEvent.press(await screen.findByRole("button", { name: "Use my location" }));
+
+    await waitForTitles(BY_DISTANCE);
+  });
+
   test("cannot be set to distance when location is denied", async () => {
     await renderList({ switches: { locationPermission: "denied" } });
     await waitForTitles(BY_NAME);
