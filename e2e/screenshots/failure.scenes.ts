@@ -5,6 +5,19 @@ defineScene("startup-failed", async (app) => {
   await app.getText("error.startup.title").waitFor();
 });
 
+defineScene("unexpected-error", async (app) => {
+  await app.open({ route: "/settings" });
+  // The figures on Progress call this method while they render.
+  await app.page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The fault exists only in this page.
+    Number.prototype.toLocaleString = () => {
+      throw new Error("Simulated render error.");
+    };
+  });
+  await app.openTab("progress");
+  await app.getText("error.unexpected.title").waitFor();
+});
+
 defineScene("page-load-failed", async (app, capture) => {
   await app.open({ route: "/list" });
   const row = app.page.getByRole("button", { name: /八坂神社/ }).first();

@@ -31,7 +31,14 @@ defineScene("map-offline", async (app, capture) => {
   await app.getButton("map.nearMe").click();
   await app.getText("location.denied.title").waitFor();
   await capture("map-location-denied");
+  await app.setSwitches({ locationPermission: "granted", position: { lat: 51.5, lng: -0.12 } });
+  await app.getText("map.abroad.title").waitFor();
+  await capture("map-abroad");
   await app.getButton("common.close").click();
+  await app.page.getByRole("radio", { name: app.t("filter.visited"), exact: true }).click();
+  await app.getText("map.empty.title").waitFor();
+  await capture("map-no-visits");
+  await app.page.getByRole("radio", { name: app.t("filter.all") }).click();
   await app.setSwitches({ isOffline: true });
   await app.getText("map.offline.title").waitFor();
 });
@@ -51,12 +58,18 @@ defineScene("list-empty", async (app, capture) => {
   await app.getText("list.empty.title").waitFor();
 });
 
-defineScene("shrine-picker", async (app) => {
-  await app.open({ route: "/shrine-picker", switches: { locationPermission: "undetermined" } });
+defineScene("shrine-picker", async (app, capture) => {
+  await app.open({ route: "/list", switches: { locationPermission: "undetermined" } });
+  await app.getText("location.undetermined.title").waitFor();
+  await capture("list-location-offer");
+  await app.getButton("common.close").click();
+  await app.getText("list.wishList").click();
+  await capture("list-wish-list-empty", app.getText("list.empty.wishListMessage"));
+  await app.open({ route: "/shrine-picker" });
   await app.getText("location.undetermined.title").waitFor();
 });
 
-defineScene("guide", async (app, capture) => {
+defineScene("guide-phrase", async (app, capture) => {
   await app.open({ route: "/shrine/fushimi-inari-taisha", seed });
   await app.getButton("detail.record").waitFor();
   await capture("shrine");
@@ -65,6 +78,8 @@ defineScene("guide", async (app, capture) => {
   await capture("driver-card");
   await app.getButton("common.close").click();
   await app.getText("guide.title").click();
+  await capture("guide");
+  return app.getText("guide.phrase.note");
 });
 
 defineScene("shrine-call-fallback", async (app, capture) => {

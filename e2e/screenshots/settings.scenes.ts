@@ -1,3 +1,5 @@
+import type { Route } from "@playwright/test";
+
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
 
 import type { AppDriver } from "../support/app-driver";
@@ -59,7 +61,13 @@ defineScene("backup-session-expired", async (app, capture) => {
   await app.getDialogButton("common.cancel").click();
 
   await app.page.unroute("**/api/visits/*");
+  const heldUpload = new Promise<Route>((resolve) => {
+    void app.page.route("**/api/photos", resolve, { times: 1 });
+  });
   await app.getText("backup.syncNow").click();
+  const upload = await heldUpload;
+  await capture("backup-in-progress");
+  await upload.continue();
   await app.getText("backup.done").waitFor();
   await capture("backup-done");
 

@@ -25,7 +25,11 @@ async function captureVariants(app: AppDriver, name: string, focus?: Locator): P
     for (const colorScheme of options.schemes) {
       await page.emulateMedia({ colorScheme });
       await waitForStableScreen(page);
-      await focus?.scrollIntoViewIfNeeded();
+      if (focus) {
+        await focus.evaluate((element) => element.scrollIntoView({ block: "center" }));
+        // A screen may react to the scroll offset.
+        await waitForStableScreen(page);
+      }
       const fileName = `${name}.${language}.${colorScheme}.${layout}.png`;
       await page.screenshot({ path: path.join(options["output-directory"], fileName) });
     }
