@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Touchable } from "@/components/ui/touchable";
+import { Button } from "@/components/ui/button";
 import { FieldRow } from "@/components/visit-editor/field-row";
 import { SPACING } from "@/constants/theme";
 import { useRuntime } from "@/hooks/runtime/runtime-context";
@@ -29,15 +29,19 @@ export function DateField({ control, recentDate }: DateFieldProps): ReactElement
   const { value, error, onChange } = useVisitField(control, "visitDate");
   const today = convertToCalendarDate(store.getTime());
   const recentDateButton = recentDate && recentDate < today && value === today && (
-    <Touchable onPress={() => onChange(recentDate)} style={styles.recentDate}>
-      <AppText variant="label" color="accent">
-        {t("visit.field.recentDate", { date: formatCalendarDate(recentDate, "medium", language) })}
-      </AppText>
-    </Touchable>
+    <Button
+      isCompact
+      variant="tinted"
+      label={t("visit.field.recentDate", {
+        date: formatCalendarDate(recentDate, "medium", language),
+      })}
+      onPress={() => onChange(recentDate)}
+      style={styles.recentDate}
+    />
   );
   return (
     <FieldRow error={error} footer={recentDateButton}>
-      <View>
+      <View style={styles.label}>
         <AppText variant="row">{t("visit.field.date")}</AppText>
         {/* An old goshuin is dated by era, so this form can be compared with the page. */}
         {value >= MIN_VISIT_DATE && value < today && (
@@ -60,5 +64,6 @@ export function DateField({ control, recentDate }: DateFieldProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  recentDate: { justifyContent: "center", marginBottom: -SPACING.xs },
+  label: { paddingRight: SPACING.sm, paddingVertical: 2 },
+  recentDate: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
 });

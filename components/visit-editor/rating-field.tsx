@@ -50,7 +50,7 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
             onPress={() => selectRating(rating)}
             style={styles.star}
           >
-            <Star isFilled={rating <= value} size={36} />
+            <Star isFilled={rating <= value} size={32} />
           </Touchable>
         ))}
       </View>
