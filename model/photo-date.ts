@@ -24,14 +24,11 @@ export function listPhotoDates(photos: Photo[]): CalendarDate[] {
   return photos.flatMap(({ takenAt }) => takenAt?.slice(0, "YYYY-MM-DD".length) ?? []);
 }
 
-/**
- * Returns the first photo date that is before `today` and not excluded. A photo of today on a
- * backdated visit shows an old goshuin, so its date is not the visit's.
- */
+/** Returns the first photo's date that is neither excluded nor in the future. */
 export function findSuggestedDate(
   photos: Photo[],
   excludedDates: CalendarDate[],
   today: CalendarDate,
 ): CalendarDate | undefined {
-  return listPhotoDates(photos).find((date) => date < today && !excludedDates.includes(date));
+  return listPhotoDates(photos).find((date) => date <= today && !excludedDates.includes(date));
 }
