@@ -6,6 +6,7 @@ import { useServices } from "@/platform/services-context";
 
 const LOCATION_QUERY_KEY = ["location"];
 const POSITION_MAX_AGE_MS = 60_000;
+const TRACKING_INTERVAL_MS = 10_000;
 
 export type UserLocation = {
   /** Null until the first reading. */
@@ -18,8 +19,11 @@ export type UserLocation = {
   requestLocation(onPosition?: (position: Coordinates) => void): void;
 };
 
-/** The one position that all screens share. It is read again when the app returns to the front. */
-export function useUserLocation(): UserLocation {
+/**
+ * The one position that all screens share. It is read again when the app returns to the front, and
+ * periodically while `isTracking`. Lists do not track, so that rows stay put under a finger.
+ */
+export function useUserLocation({ isTracking = false } = {}): UserLocation {
   const { location } = useServices();
   const queryClient = useQueryClient();
 
@@ -32,6 +36,7 @@ export function useUserLocation(): UserLocation {
     queryFn: () => readLocation(location, publishState),
     staleTime: POSITION_MAX_AGE_MS,
     refetchOnWindowFocus: "always",
+    refetchInterval: isTracking && TRACKING_INTERVAL_MS,
   });
 
   const request = useMutation({

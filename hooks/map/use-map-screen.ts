@@ -1,4 +1,6 @@
-import { useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+import { BackHandler, Platform } from "react-native";
 
 import { useUserLocation, type UserLocation } from "@/hooks/location/use-user-location";
 import { useMapCamera } from "@/hooks/map/use-map-camera";
@@ -32,7 +34,8 @@ export type MapScreenState = {
 };
 
 export function useMapScreen(): MapScreenState {
-  const location = useUserLocation();
+  const isFocused = useIsFocused();
+  const location = useUserLocation({ isTracking: isFocused });
   const { camera, setCamera, showJapan, showNearby } = useMapCamera(location);
   const [viewport, setViewport] = useViewport();
   const [visitedFilter, setVisitedFilter] = useState<VisitedFilter>("all");
@@ -40,6 +43,16 @@ export function useMapScreen(): MapScreenState {
   const [isLocationNoticeVisible, setIsLocationNoticeVisible] = useState(false);
   const { markers, isError, reload } = useMapMarkers(viewport, visitedFilter);
   const { problem, setLoadState } = useMapProblem();
+
+  // Android's Back closes the pin card before it leaves the app.
+  useEffect(() => {
+    if (Platform.OS !== "android" || !isFocused || selectedShrineId === undefined) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setSelectedShrineId(undefined);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, selectedShrineId]);
 
   return {
     camera,

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { KYOTO_POSITION, SYSTEM_SETTINGS_URL } from "@/dev/stand-ins/simulated-device";
 import { calculateDistance, MAIN_ISLANDS_BOUNDS } from "@/model/geo";
@@ -62,6 +63,17 @@ describe("pins", () => {
     await pressButton("Fushimi Inari Taisha, unvisited");
 
     expect(getMapProps().camera.center.lat).toBeCloseTo(34.9671, 3);
+  });
+
+  (Platform.OS === "android" ? test : test.skip)("Android's Back closes the card", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await renderMap({ seed });
+    await pressButton("Yasaka Jinja, visited");
+    await screen.findByRole("button", { name: /八坂神社/ });
+
+    await act(async () => addListener.mock.lastCall![1]());
+
+    expect(screen.queryByRole("button", { name: /八坂神社/ })).toBeNull();
   });
 
   test("a cluster zooms in on its shrines", async () => {
@@ -130,6 +142,16 @@ test("the map stays on Japan at a launch abroad", async () => {
   await waitFor(() => expect(getMapProps().userPosition).toEqual(LONDON_POSITION));
 
   expect(getMapProps().camera).toEqual({ bounds: MAIN_ISLANDS_BOUNDS });
+});
+
+test("the location dot follows a user who walks", async () => {
+  const app = await renderMap();
+  await waitFor(() => expect(getMapProps().userPosition).toEqual(KYOTO_POSITION));
+  const position = { ...KYOTO_POSITION, lat: 35.005 };
+
+  await app.setSwitches({ position });
+
+  await waitFor(() => expect(getMapProps().userPosition).toEqual(position), { timeout: 30_000 });
 });
 
 test("a banner says when the map cannot load offline", async () => {
