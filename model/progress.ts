@@ -30,7 +30,7 @@ export function calculateCompletedFraction({ visitedCount, totalCount }: Complet
 }
 
 /** Returns the percentage, rounded to one decimal. */
-export function calculateCompletionRate({ visitedCount, totalCount }: Completion): number {
+function calculateCompletionRate({ visitedCount, totalCount }: Completion): number {
   // Multiplying first keeps an exact half, such as 23 of 80, from rounding down.
   return totalCount === 0 ? 0 : Math.round((visitedCount * 1000) / totalCount) / 10;
 }

@@ -20,7 +20,7 @@ export type ImportPreview = {
   restoringSummary: ImportSummary;
 };
 
-export function countRecords(
+function countRecords(
   summary: ImportSummary,
   kinds: readonly RecordKind[],
   outcomes: readonly ImportOutcome[],

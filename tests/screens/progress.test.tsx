@@ -1,15 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { range } from "es-toolkit";
 
-import { createCatalogue, createCatalogueShrine } from "@/bench/catalogue-factory";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
-import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
-
-const FIFTY_IN_KYOTO = createCatalogue({
-  shrines: range(50).map((index) =>
-    createCatalogueShrine({ id: `kyoto-${index}`, prefectureCode: 26 }),
-  ),
-});
+import { FIFTY_IN_KYOTO, SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
 
 function renderProgress(options: RenderAppOptions = {}) {
   return renderApp({ route: "/progress", catalogue: SMALL_CATALOGUE, ...options });

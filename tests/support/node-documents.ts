@@ -12,7 +12,7 @@ export type NodeDocuments = DocumentService & {
   sharedFiles: { filePath: string; mimeType: string }[];
 };
 
-export async function openDocumentReader(filePath: string): Promise<DocumentReader> {
+async function openDocumentReader(filePath: string): Promise<DocumentReader> {
   const file = await fs.open(filePath, "r");
   const { size } = await file.stat();
   return {

@@ -1,3 +1,5 @@
+import { range } from "es-toolkit";
+
 import { createCatalogue, createCatalogueShrine } from "@/bench/catalogue-factory";
 
 const HACHIMAN = {
@@ -106,4 +108,10 @@ export const SMALL_CATALOGUE = createCatalogue({
       shrineIds: ["maizuru", "kameoka"],
     },
   ],
+});
+
+export const FIFTY_IN_KYOTO = createCatalogue({
+  shrines: range(50).map((index) =>
+    createCatalogueShrine({ id: `kyoto-${index}`, prefectureCode: 26 }),
+  ),
 });

@@ -18,7 +18,7 @@ export async function answerDialog(name: string) {
   await userEvent.press(within(await screen.findByTestId("dialog")).getByRole("button", { name }));
 }
 
-export function renderShrine(options: RenderAppOptions = {}) {
+function renderShrine(options: RenderAppOptions = {}) {
   return renderApp({ route: async (getId) => `/shrine/${await getId(SHRINE_NAME)}`, ...options });
 }
 
