@@ -37,10 +37,16 @@ export function createShrineLabels(
   };
 }
 
-/** Returns the first alias in the language's script that is more than a variant of the title. */
+/** Aliases also hold search terms, such as a shrine's island or best-known sight; these are names. */
+const SHRINE_NAME_PATTERNS: Record<Language, RegExp> = {
+  en: /(jinja|taisha|gu|myojin|tenjin|inari|gongen|benten|-san|-sama)$/i,
+  ja: /(社|宮|明神|天神|稲荷|権現|弁天|さん|さま|様)$/,
+};
+
+/** Returns the first other name of the shrine that is more than a variant of its title. */
 export function selectPopularName(shrine: ShrineDetail, language: Language): string | undefined {
-  const script = language === "ja" ? /\p{Script=Han}/u : /^[\p{Script=Latin}\s'-]+$/u;
-  const title = selectShrineTitle(shrine, language);
-  const titleStart = title.slice(0, language === "ja" ? 1 : 4);
-  return shrine.aliases.find((alias) => script.test(alias) && !alias.includes(titleStart));
+  const titleStart = selectShrineTitle(shrine, language).slice(0, language === "ja" ? 1 : 4);
+  return shrine.aliases.find(
+    (alias) => SHRINE_NAME_PATTERNS[language].test(alias) && !alias.includes(titleStart),
+  );
 }

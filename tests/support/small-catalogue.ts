@@ -46,7 +46,7 @@ export const SMALL_CATALOGUE = createCatalogue({
       name: "賀茂御祖神社",
       nameReading: "かもみおやじんじゃ",
       nameEn: "Kamo Mioya Jinja",
-      aliases: ["下鴨神社", "Kamomioya Shrine", "Shimogamo Jinja"],
+      aliases: ["下鴨神社", "Kamomioya Jinja", "Tadasu no Mori", "Shimogamo Jinja"],
       prefectureCode: 26,
       lat: 35.039,
       lng: 135.773,
