@@ -47,6 +47,6 @@ const SHRINE_NAME_PATTERNS: Record<Language, RegExp> = {
 export function selectPopularName(shrine: ShrineDetail, language: Language): string | undefined {
   const titleStart = selectShrineTitle(shrine, language).slice(0, language === "ja" ? 1 : 4);
   return shrine.aliases.find(
-    (alias) => SHRINE_NAME_PATTERNS[language].test(alias) && !alias.includes(titleStart),
+    (alias) => SHRINE_NAME_PATTERNS[language].test(alias) && !alias.startsWith(titleStart),
   );
 }
