@@ -1,6 +1,16 @@
+import type { Locator } from "@playwright/test";
+
 import { SYSTEM_SETTINGS_URL } from "@/dev/stand-ins/simulated-device";
 
 import { expect, test } from "./support/fixtures";
+
+/** FlashList recycles its cells, so document order is not screen order. */
+function getTopRowText(rows: Locator) {
+  return rows.evaluateAll((elements) => {
+    elements.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+    return elements[0]?.textContent ?? "";
+  });
+}
 
 test("search lists only shrines whose name contains the text", async ({ app, page }) => {
   await app.open({ route: "/list" });
@@ -10,7 +20,7 @@ test("search lists only shrines whose name contains the text", async ({ app, pag
   await app.getField("list.search.label").fill("稲荷");
 
   await expect(rows.filter({ hasNotText: "稲荷" })).toHaveCount(0);
-  await expect(rows.filter({ hasText: "Fushimi Inari Taisha" })).toBeVisible();
+  await expect.poll(() => getTopRowText(rows)).toContain("Fushimi Inari Taisha");
 });
 
 test("scrolling loads pages up to the farthest shrine", async ({ app, page }) => {
