@@ -1,5 +1,6 @@
 import { Images } from "@rnmapbox/maps";
 import { screen } from "@testing-library/react-native";
+import { PixelRatio, Platform } from "react-native";
 
 import type { MapMarker } from "@/model/map";
 import { getPropsById, renderMap } from "@/tests/platform/support/render-map";
@@ -72,6 +73,13 @@ test("labels clusters with their shrine count, in thousands from 1,000", () => {
     filter: ["==", ["get", "kind"], "cluster"],
     style: { textField: ["step", count, ["to-string", count], 1000, thousands] },
   });
+});
+
+test("gives a press a hitbox of 44 points, in pixels on Android", () => {
+  const size = Platform.OS === "android" ? 44 * PixelRatio.get() : 44;
+  renderMap();
+
+  expect(getPropsById("markers").hitbox).toEqual({ width: size, height: size });
 });
 
 test("reports the nearest of the markers under a press", () => {

@@ -6,6 +6,7 @@ import {
   MapView,
   setAccessToken,
   setCamera,
+  setNativeProps,
   setTelemetryEnabled,
 } from "@/tests/platform/support/mapbox-mock";
 import { getMapProps, renderMap } from "@/tests/platform/support/render-map";
@@ -47,6 +48,15 @@ describe("set-up", () => {
     expect(getMapProps()).toMatchObject({ styleURL, localizeLabels: { locale: language } });
   });
 
+  test("sends iOS the projection again after a style has loaded", () => {
+    renderMap();
+    getMapProps().onDidFinishLoadingStyle();
+
+    expect(setNativeProps.mock.calls).toEqual(
+      Platform.OS === "ios" ? [[{ projection: "mercator" }]] : [],
+    );
+  });
+
   test("disables every gesture when it is not interactive", () => {
     renderMap({ isInteractive: false });
 
@@ -71,13 +81,34 @@ describe("set-up", () => {
 
 describe("camera", () => {
   test("starts at the first camera without an animation", () => {
-    renderMap({ contentInsets: CONTENT_INSETS });
+    renderMap();
 
     expect(screen.UNSAFE_getByType(Camera).props.defaultSettings).toEqual({
-      centerCoordinate: [135.7, 35],
+      centerCoordinate: [expect.closeTo(135.7, 6), expect.closeTo(35, 6)],
       zoomLevel: 12,
-      padding: PADDING,
     });
+    expect(setCamera).not.toHaveBeenCalled();
+  });
+
+  test("centres a position inside the content insets without leaving padding on the map", () => {
+    const updateMap = renderMap({ contentInsets: { top: 100, right: 0, bottom: 180, left: 20 } });
+    updateMap({ camera: { center: { lat: 0, lng: 135 }, zoom: 10 } });
+    const degreesPerPoint = 360 / (512 * 2 ** 10);
+    const [stop] = setCamera.mock.lastCall;
+
+    expect(stop.centerCoordinate).toEqual([
+      expect.closeTo(135 - 10 * degreesPerPoint, 6),
+      expect.closeTo(-40 * degreesPerPoint, 6),
+    ]);
+    expect(stop).not.toHaveProperty("padding");
+  });
+
+  test("keeps the native map, and with it the user's pan, when the theme changes", () => {
+    const updateMap = renderMap({ themeName: "light" });
+    const { instance } = screen.UNSAFE_getByType(MapView);
+    updateMap({ themeName: "dark" });
+
+    expect(screen.UNSAFE_getByType(MapView).instance).toBe(instance);
     expect(setCamera).not.toHaveBeenCalled();
   });
 

@@ -9,10 +9,9 @@ import type { MapViewProps } from "@/platform/views";
 
 function MapView(props: MapViewProps): ReactElement {
   return (
-    // The provider measures the map's own safe area. The key remounts the map for a new theme,
-    // because iOS does not localize the labels of a replaced style.
+    // The provider measures the map's own safe area.
     <SafeAreaProvider style={{ backgroundColor: COLORS[props.themeName].fill }}>
-      <MapboxMap key={props.themeName} {...props} />
+      <MapboxMap {...props} />
     </SafeAreaProvider>
   );
 }

@@ -17,6 +17,8 @@ const STYLE_URLS: Record<ThemeName, string> = {
   light: "mapbox://styles/mapbox/streets-v12",
   dark: "mapbox://styles/mapbox/dark-v11",
 };
+// The app clusters markers and offsets the camera in this projection.
+const PROJECTION = "mercator";
 const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 const LOGO_WIDTH = 88;
 
@@ -55,12 +57,19 @@ export function MapboxMap(props: MapViewProps): ReactElement {
     readViewport(mapRef.current).then(onViewportChange, () => undefined);
   }
 
+  function handleStyleLoad(): void {
+    // These styles declare a globe. Android overrides it after each load, but iOS only when it
+    // receives props.
+    if (Platform.OS === "ios") mapRef.current?.setNativeProps({ projection: PROJECTION });
+    reportInitialViewport();
+  }
+
   return (
     <MapView
       ref={mapRef}
       style={styles.map}
       styleURL={STYLE_URLS[themeName]}
-      projection="mercator"
+      projection={PROJECTION}
       localizeLabels={{ locale: props.language }}
       // A SurfaceView ignores rounded corners and screen transitions on Android.
       surfaceView={false}
@@ -74,7 +83,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       onPress={() => onMapPress?.()}
       onLongPress={({ geometry }) => onMapLongPress?.(convertFromPosition(geometry.coordinates))}
       onCameraChanged={({ properties }) => onViewportChange?.(convertToViewport(properties))}
-      onDidFinishLoadingStyle={reportInitialViewport}
+      onDidFinishLoadingStyle={handleStyleLoad}
       onDidFinishLoadingMap={() => onLoadStateChange?.("loaded")}
       onMapLoadingError={() => {
         onLoadStateChange?.("failed");

@@ -1,6 +1,7 @@
 import { CircleLayer, Images, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
 import type { Feature } from "geojson";
 import { type ReactElement, useMemo } from "react";
+import { PixelRatio, Platform } from "react-native";
 
 import { COLORS, MIN_TOUCH_SIZE } from "@/constants/theme";
 import { calculateDistance, type Coordinates } from "@/model/geo";
@@ -11,7 +12,9 @@ import type { MapViewProps } from "@/platform/views";
 
 // The base styles use the same font stack, so its glyphs are cached whenever the map is.
 const FONT_STACK = ["DIN Pro Medium", "Arial Unicode MS Regular"];
-const HITBOX = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
+// Mapbox takes the hitbox in physical pixels on Android, and in points on iOS.
+const HITBOX_SIZE = MIN_TOUCH_SIZE * (Platform.OS === "android" ? PixelRatio.get() : 1);
+const HITBOX = { width: HITBOX_SIZE, height: HITBOX_SIZE };
 const IS_CLUSTER = ["==", ["get", "kind"], "cluster"] as const;
 const IS_SHRINE = ["==", ["get", "kind"], "shrine"] as const;
 /** Five digits would overflow a cluster, so 17,200 reads "17K". */

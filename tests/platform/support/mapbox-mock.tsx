@@ -3,6 +3,7 @@ import { Component, type PropsWithChildren } from "react";
 export const setAccessToken = jest.fn(async (token: string) => token);
 export const setTelemetryEnabled = jest.fn();
 export const setCamera = jest.fn();
+export const setNativeProps = jest.fn();
 
 export class MapView extends Component<PropsWithChildren> {
   getCenter = async () => [135.5, 34.5];
@@ -11,6 +12,7 @@ export class MapView extends Component<PropsWithChildren> {
     [135, 34],
   ];
   getZoom = async () => 9;
+  setNativeProps = setNativeProps;
 
   render() {
     return this.props.children;
