@@ -33,7 +33,7 @@ export type LinkService = {
   shareText(text: string): Promise<void>;
 };
 
-export type DialogAction<Id extends string> = { id: Id; label: string; isDestructive?: boolean };
+type DialogAction<Id extends string> = { id: Id; label: string; isDestructive?: boolean };
 
 export type DialogRequest<Id extends string> = {
   title: string;

@@ -1,6 +1,7 @@
 import * as ImagePicker from "expo-image-picker";
 
 import type { ImagePickerService, PickedImage } from "@/platform/file-services";
+import { createPermission } from "@/platform/native/permission";
 
 // Quality 1 copies the file without recompressing it. Cropping is the app's own step, because
 // the iOS editor only crops squares.
@@ -10,6 +11,11 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   exif: true,
   quality: 1,
 };
+
+const cameraPermission = createPermission(
+  ImagePicker.getCameraPermissionsAsync,
+  ImagePicker.requestCameraPermissionsAsync,
+);
 
 function convertToPickedImages({ assets }: ImagePicker.ImagePickerResult): PickedImage[] {
   // Both platforms flatten the EXIF dictionaries and use the standard tag name.
@@ -21,10 +27,9 @@ function convertToPickedImages({ assets }: ImagePicker.ImagePickerResult): Picke
 
 /** The gallery is the system's picker, which runs outside the app and needs no permission. */
 export const imagePicker: ImagePickerService = {
-  getPermission: async (source) =>
-    source === "camera" ? (await ImagePicker.getCameraPermissionsAsync()).status : "granted",
+  getPermission: async (source) => (source === "camera" ? cameraPermission.getStatus() : "granted"),
   requestPermission: async (source) =>
-    source === "camera" ? (await ImagePicker.requestCameraPermissionsAsync()).status : "granted",
+    source === "camera" ? cameraPermission.requestAccess() : "granted",
   async pickImages(source, maxCount) {
     const result =
       source === "camera"
@@ -35,8 +40,7 @@ export const imagePicker: ImagePickerService = {
             orderedSelection: true,
             selectionLimit: maxCount,
           });
-    // Android's fallback for devices without the photo picker ignores `selectionLimit`.
-    return convertToPickedImages(result).slice(0, maxCount);
+    return convertToPickedImages(result);
   },
   async getInterruptedImages() {
     const result = await ImagePicker.getPendingResultAsync();

@@ -2,14 +2,20 @@ import * as Location from "expo-location";
 
 import type { Coordinates } from "@/model/geo";
 import type { LocationService } from "@/platform/device-services";
+import { createPermission } from "@/platform/native/permission";
+
+const permission = createPermission(
+  Location.getForegroundPermissionsAsync,
+  Location.requestForegroundPermissionsAsync,
+);
 
 function convertToCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
 export const location: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission: permission.getStatus,
+  requestPermission: permission.requestAccess,
   isEnabled: () => Location.hasServicesEnabledAsync(),
   async getLastKnownPosition() {
     const position = await Location.getLastKnownPositionAsync();
