@@ -1,8 +1,11 @@
-import { type MenuAction, MenuView } from "@expo/ui/community/menu";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type MenuAction, type MenuComponentRef, MenuView } from "@expo/ui/community/menu";
+import { type ReactElement, useRef } from "react";
+import { Platform, View } from "react-native";
 
 import type { MenuItem, MenuProps } from "@/platform/views";
+
+// On iOS the trigger is inside a native button, which assistive technology activates by itself.
+const TRIGGER_ACTIONS = Platform.OS === "android" ? [{ name: "activate" }] : undefined;
 
 function convertToAction(item: MenuItem): MenuAction {
   return {
@@ -15,15 +18,23 @@ function convertToAction(item: MenuItem): MenuAction {
 }
 
 export function Menu({ accessibilityLabel, items, children }: MenuProps): ReactElement {
+  const menuRef = useRef<MenuComponentRef>(null);
   return (
     <MenuView
+      ref={menuRef}
       actions={items.map(convertToAction)}
       onPressAction={({ nativeEvent }) =>
         items.find(({ id }) => id === nativeEvent.event)?.onSelect()
       }
     >
-      {/* MenuView leaves the role and label of the trigger to its child. */}
-      <View accessible accessibilityRole="button" accessibilityLabel={accessibilityLabel}>
+      {/* MenuView leaves the accessibility of the trigger to its child. */}
+      <View
+        accessible
+        accessibilityRole="button"
+        accessibilityLabel={accessibilityLabel}
+        accessibilityActions={TRIGGER_ACTIONS}
+        onAccessibilityAction={() => menuRef.current?.show()}
+      >
         {children}
       </View>
     </MenuView>

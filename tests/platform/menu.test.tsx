@@ -1,10 +1,18 @@
 import { MenuView } from "@expo/ui/community/menu";
-import { render, screen } from "@testing-library/react-native";
-import { Text } from "react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import type { ReactNode, Ref } from "react";
+import { Platform, Text } from "react-native";
 
 import { Menu } from "@/platform/native/menu";
 
-jest.mock("@expo/ui/community/menu", () => ({ MenuView: "MenuView" }));
+const mockShow = jest.fn();
+
+jest.mock("@expo/ui/community/menu", () => ({
+  MenuView({ ref, children }: { ref: Ref<object>; children: ReactNode }) {
+    require("react").useImperativeHandle(ref, () => ({ show: mockShow }));
+    return children;
+  },
+}));
 
 function renderMenu() {
   const items = [
@@ -39,4 +47,19 @@ test("exposes the trigger as a labelled button", () => {
   renderMenu();
 
   expect(screen.getByRole("button", { name: "Sort order" })).toHaveTextContent("Name");
+});
+
+test("declares the trigger's activate action on Android only", () => {
+  renderMenu();
+
+  expect(screen.getByRole("button").props.accessibilityActions).toEqual(
+    Platform.OS === "android" ? [{ name: "activate" }] : undefined,
+  );
+});
+
+test("opens on the trigger's accessibility action", () => {
+  renderMenu();
+  fireEvent(screen.getByRole("button"), "accessibilityAction");
+
+  expect(mockShow).toHaveBeenCalledTimes(1);
 });
