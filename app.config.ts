@@ -8,6 +8,7 @@ import { LANGUAGES } from "./model/language";
 import { version } from "./package.json";
 import { PRIVACY_MANIFEST } from "./scripts/privacy-manifest";
 import { assertReleaseSettings, isReleaseBuild } from "./scripts/release-settings";
+import { withAndroidAccent } from "./scripts/with-android-accent";
 
 const APPLICATION_ID = "app.yashiro.mobile";
 
@@ -85,4 +86,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAndroidAccent(config, { light: COLORS.light.accent, dark: COLORS.dark.accent });
