@@ -4,7 +4,7 @@ const expoConfig = require("eslint-config-expo/flat");
 const TEST_FILES = ["tests/**", "e2e/**"];
 
 const SERVER_IMPORT = {
-  regex: "^(@/|(\\.\\./)+)server/",
+  regex: "^(@/|\\./|(\\.\\./)+)server/",
   message: "The app imports no server code. Use the generated types in api/.",
 };
 const DEV_IMPORT = {
@@ -16,85 +16,68 @@ const NATIVE_ADAPTER_IMPORT = {
   message: "Get native adapters from useServices() or as a parameter.",
 };
 const PARENT_IMPORT = {
-  regex: "^\\.\\./",
+  regex: "(^|/)\\.\\./",
   message: "Use the @/ alias, which the import direction rules check.",
 };
 const REACT_IMPORT = {
-  regex: "^react($|/|-dom|-native($|/)|-i18next)|^@tanstack/react-|^expo-router",
-  message: "model/, store/, sync/ and api/ import no React.",
+  regex: "^(react|expo)($|/|-)|^@(expo|react-native|tanstack/react-)|^zustand$",
+  message: "model/, store/, sync/ and api/ import no React, React Native or Expo.",
 };
 const IO_IMPORT = {
-  regex: "^(expo|@expo/|@react-native|react-native-|axios|drizzle-orm|node:)",
+  regex: "^(axios|drizzle-orm|node:)",
   message: "model/ imports no I/O library.",
 };
-const PLATFORM_VALUE_IMPORT = {
-  regex: "^@/platform/",
-  allowTypeImports: true,
-  message: "Only types may be imported from platform/ here.",
+
+const UI_IMPORTS = ["hooks", "store", "platform", "model", "constants", "locales", "assets"];
+
+/** The directories that each layer may import, in full or only for types. See docs/architecture.md. */
+const LAYERS = {
+  app: { imports: ["components", ...UI_IMPORTS] },
+  components: { imports: UI_IMPORTS, typeImports: ["sync", "api"] },
+  hooks: { imports: [...UI_IMPORTS, "sync", "api"], typeImports: ["components"] },
+  platform: { imports: ["model", "constants", "assets"], typeImports: ["store"] },
+  sync: { imports: ["store", "api", "model"], typeImports: ["platform"], banned: [REACT_IMPORT] },
+  store: { imports: ["model", "assets"], typeImports: ["platform"], banned: [REACT_IMPORT] },
+  api: { imports: ["model"], typeImports: ["platform"], banned: [REACT_IMPORT] },
+  locales: { imports: ["model"] },
+  constants: { imports: ["model"] },
+  model: { imports: [], banned: [REACT_IMPORT, IO_IMPORT] },
 };
-
-const APP_RESTRICTIONS = [SERVER_IMPORT, DEV_IMPORT, NATIVE_ADAPTER_IMPORT, PARENT_IMPORT];
-
-function restrictLayers(...directories) {
-  return {
-    regex: `^@/(${directories.join("|")})/`,
-    message: "Imports run one way: app → components, hooks → sync → store, api → model.",
-  };
-}
 
 /** A later entry replaces the patterns of an earlier one that matches the same file. */
 function restrictImports(files, patterns) {
   return { files, rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] } };
 }
 
-const UI_LAYERS = ["app", "components", "hooks"];
+function listLayerPatterns(layer, { imports, typeImports = [], banned = [] }) {
+  const allowedDirectories = [layer, ...imports, ...typeImports];
+  return [
+    PARENT_IMPORT,
+    ...banned,
+    {
+      regex: `^@/(?!(${allowedDirectories.join("|")})/)`,
+      message: `${layer}/ may import only from: ${allowedDirectories.join(", ")}.`,
+    },
+    ...typeImports.map((directory) => ({
+      regex: `^@/${directory}/`,
+      allowTypeImports: true,
+      message: `${layer}/ may import only types from ${directory}/.`,
+    })),
+  ];
+}
 
 const importDirectionConfigs = [
-  restrictImports(["**/*.{ts,tsx}"], APP_RESTRICTIONS),
+  restrictImports(["**/*.{ts,tsx}"], [SERVER_IMPORT, DEV_IMPORT, PARENT_IMPORT]),
   restrictImports(["{dev,tests,e2e,bench}/**/*.{ts,tsx}", "playwright.config.ts"], [SERVER_IMPORT]),
-  restrictImports(["index.ts"], [SERVER_IMPORT, DEV_IMPORT]),
-  restrictImports(
-    ["{components,hooks}/**/*.{ts,tsx}"],
-    [...APP_RESTRICTIONS, restrictLayers("app")],
-  ),
-  restrictImports(
-    ["platform/**/*.{ts,tsx}"],
-    [...APP_RESTRICTIONS, restrictLayers(...UI_LAYERS, "sync")],
+  ...Object.entries(LAYERS).map(([layer, rules]) =>
+    restrictImports(
+      [`${layer}/**/*.{ts,tsx}`],
+      [NATIVE_ADAPTER_IMPORT, ...listLayerPatterns(layer, rules)],
+    ),
   ),
   restrictImports(
     ["platform/native/**/*.{ts,tsx}"],
-    [SERVER_IMPORT, DEV_IMPORT, PARENT_IMPORT, restrictLayers(...UI_LAYERS, "sync")],
-  ),
-  restrictImports(
-    ["sync/**/*.ts"],
-    [...APP_RESTRICTIONS, REACT_IMPORT, PLATFORM_VALUE_IMPORT, restrictLayers(...UI_LAYERS)],
-  ),
-  restrictImports(
-    ["store/**/*.ts"],
-    [
-      ...APP_RESTRICTIONS,
-      REACT_IMPORT,
-      PLATFORM_VALUE_IMPORT,
-      restrictLayers(...UI_LAYERS, "sync", "api"),
-    ],
-  ),
-  restrictImports(
-    ["api/**/*.ts"],
-    [
-      ...APP_RESTRICTIONS,
-      REACT_IMPORT,
-      PLATFORM_VALUE_IMPORT,
-      restrictLayers(...UI_LAYERS, "sync", "store"),
-    ],
-  ),
-  restrictImports(
-    ["model/**/*.ts"],
-    [
-      ...APP_RESTRICTIONS,
-      REACT_IMPORT,
-      IO_IMPORT,
-      restrictLayers(...UI_LAYERS, "sync", "store", "api", "platform"),
-    ],
+    listLayerPatterns("platform", LAYERS.platform),
   ),
 ];
 
