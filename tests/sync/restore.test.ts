@@ -1,3 +1,4 @@
+import type { Store } from "@/store/store";
 import { deleteVisit } from "@/store/visits";
 import { editVisit, listPhotoIds, recordVisit } from "@/tests/support/visit-edits";
 
@@ -91,6 +92,34 @@ describe("on a new device", () => {
 
     expect(await newDevice.listVisits()).toMatchObject([{ photos, syncState: "synced" }]);
   });
+
+  test.each([
+    { subject: "visit", deleteSubject: deleteVisit, expectedVisits: [] },
+    {
+      subject: "photo",
+      deleteSubject: (store: Store, id: string, photoId: string) =>
+        editVisit(store, id, {}, [photoId]),
+      expectedVisits: [{ photos: [], syncState: "synced" }],
+    },
+  ])(
+    "a $subject that another device deletes during the restore is never shown as failed",
+    async ({ deleteSubject, expectedVisits }) => {
+      const { oldDevice, newDevice, id, photos } = await backUpVisit(1);
+      const stall = fixture.stallRequest("GET /photos");
+      const signIn = newDevice.signIn(EMAIL);
+      const resumeRequest = await stall;
+      const failedCounts = new Set<number>();
+      newDevice.engine.statusStore.subscribe(({ failedCount }) => failedCounts.add(failedCount));
+
+      await deleteSubject(oldDevice.store, id, photos[0]!.id);
+      await oldDevice.sync();
+      resumeRequest();
+      await signIn;
+
+      expect(failedCounts).toEqual(new Set([0]));
+      expect(await newDevice.listVisits()).toMatchObject(expectedVisits);
+    },
+  );
 
   test("deleting a visit during its photo's download leaves no file", async () => {
     const { newDevice, id } = await backUpVisit(1);
