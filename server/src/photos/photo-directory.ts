@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createWriteStream } from "node:fs";
-import { mkdir, open, readdir, rm, stat } from "node:fs/promises";
+import { access, mkdir, open, readdir, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
@@ -46,6 +46,11 @@ export class PhotoDirectory {
     await pipeline(content, output);
     await Promise.all([syncDirectory(accountPath), syncDirectory(this.rootPath)]);
     return output.bytesWritten;
+  }
+
+  /** Rejects if the account's directory cannot be reached, as when its volume is not mounted. */
+  assertAccountDirectory(accountId: string): Promise<void> {
+    return access(path.join(this.rootPath, accountId));
   }
 
   /** Resolves with undefined if the file does not exist. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { uuidSchema } from "../http/field-schemas.js";
+import { ProblemError } from "../http/problem.js";
 import { defineAccountRoute, type Route } from "../http/route.js";
 import { arrangePhoto, deletePhoto } from "./edit-photo.js";
 import { createPhotoNotFoundError, findServedFileName } from "./photo-rows.js";
@@ -49,11 +50,15 @@ const getPhotoRoute = defineAccountRoute(
         content: { "image/jpeg": { schema: { type: "string", format: "binary" } } },
       },
     },
-    problems: ["not_found"],
+    problems: ["not_found", "service_unavailable"],
   },
   async ({ params, response, context, account }) => {
     const fileName = await findServedFileName(context.database, account.id, params.key);
     if (!fileName) throw createPhotoNotFoundError(params.key);
+    // The app does not retry a 404, so an outage must not look like the loss of this file.
+    await context.photoDirectory.assertAccountDirectory(account.id).catch((cause: unknown) => {
+      throw new ProblemError("service_unavailable", "The photo could not be read.", { cause });
+    });
     // PHOTO_DIRECTORY may be inside a directory such as .data, which Express hides by default.
     response.sendFile(context.photoDirectory.getPath({ accountId: account.id, fileName }), {
       dotfiles: "allow",

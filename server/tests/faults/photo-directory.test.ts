@@ -33,6 +33,14 @@ test("an upload gets a retryable 503, leaves no row, and works once the director
   expect((await client.uploadPhoto(photo)).status).toBe(200);
 });
 
+test("a download gets a retryable 503, not 404, and is complete once the directory is back", async () => {
+  const client = await server.signIn();
+  const { id, file } = await client.createPhoto();
+  const reply = await runWhileUnwritable(() => client.send("GET", `/photos/${id}`));
+  expect(reply.body).toMatchObject({ status: 503, code: "service_unavailable" });
+  expect((await client.send("GET", `/photos/${id}`)).bytes).toEqual(file);
+});
+
 test("visits are still backed up", async () => {
   const client = await server.signIn();
   expect((await runWhileUnwritable(() => client.putVisit(randomUUID()))).status).toBe(200);
