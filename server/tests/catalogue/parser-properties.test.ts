@@ -4,7 +4,10 @@ import { shrineSchema } from "../../src/catalogue/catalogue-schema.js";
 import { alignReading } from "../../src/catalogue/readings/align-reading.js";
 import { parseOverpassReply } from "../../src/catalogue/sources/parse-overpass.js";
 import { parseTowns } from "../../src/catalogue/sources/parse-towns.js";
-import { parseWikidataShrines } from "../../src/catalogue/sources/parse-wikidata.js";
+import {
+  parseWikidataShrines,
+  parseWikidataValues,
+} from "../../src/catalogue/sources/parse-wikidata.js";
 import { OperatorError } from "../../src/operator-error.js";
 import { buildFromRecords, createRecord } from "./record-fixtures.js";
 import { createOverpassReply, createSourceFiles, createSparqlReply } from "./source-fixtures.js";
@@ -15,6 +18,10 @@ const files = createSourceFiles();
 const parsers = [
   { fileName: "overpass/JP-01.json", parseText: (text: string) => parseOverpassReply(text, 1) },
   { fileName: "wikidata/shrines.json", parseText: parseWikidataShrines },
+  {
+    fileName: "wikidata/readings.json",
+    parseText: (text: string) => [...parseWikidataValues(text, "kana")],
+  },
   { fileName: "towns.csv", parseText: parseTowns },
 ];
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, expect, test } from "vitest";
 import { signIn } from "../support/api-client.js";
+import { holdLock, listLockWaiters } from "../support/database-locks.js";
 import { startServerProcess } from "../support/server-process.js";
 import { startDatabaseProxy } from "../support/tcp-proxy.js";
 import { createTestEnvironment } from "../support/test-environment.js";
@@ -39,6 +40,27 @@ test("after an outage during writes the server recovers with every acknowledged 
 
   expect((await client.send("GET", "/health/ready")).status).toBe(204);
   await expectWritesIntact(client, acknowledged);
+});
+
+test("writes that a PostgreSQL shutdown terminates get 503 and succeed when repeated", async () => {
+  const client = await signIn(server.url, environment.inbox);
+  const photo = { ...(await client.createPhoto()), id: randomUUID() };
+  const sendWrites = async () =>
+    (await Promise.all([client.putVisit(randomUUID()), client.uploadPhoto(photo)])).map(
+      (reply) => reply.status,
+    );
+  const lock = await holdLock(environment, "begin; select from accounts for update");
+  const interruptedWrites = sendWrites();
+  await expect.poll(() => listLockWaiters(environment)).toHaveLength(2);
+
+  // A fast shutdown sends each backend this signal, which clients get as SQLSTATE 57P01.
+  for (const { pid } of await listLockWaiters(environment)) {
+    await environment.query("select pg_terminate_backend($1)", [pid]);
+  }
+  expect(await interruptedWrites).toEqual([503, 503]);
+
+  await lock.query("rollback");
+  expect(await sendWrites()).toEqual([200, 200]);
 });
 
 test.each(["begin", "commit"])(

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, expect, onTestFinished, test } from "vitest";
+import { afterAll, expect, test } from "vitest";
 import { signIn } from "../support/api-client.js";
+import { holdLock, listLockWaiters } from "../support/database-locks.js";
 import { getCommandArguments, startServerProcess } from "../support/server-process.js";
 import { startDatabaseProxy } from "../support/tcp-proxy.js";
 import { createTestEnvironment } from "../support/test-environment.js";
@@ -14,19 +15,6 @@ afterAll(async () => {
   await proxy.stop();
   await environment.dispose();
 });
-
-/** Runs `statement` on a connection that is closed, with its locks, when the test ends. */
-async function holdLock(statement: string) {
-  const connection = await environment.database.$client.connect();
-  onTestFinished(() => connection.release(true));
-  await connection.query(statement);
-  return connection;
-}
-
-const listLockWaiters = () =>
-  environment.query(
-    "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
 
 test.each(["select_session_account", "begin", 'insert into "photos"', "commit"])(
   "a connection that hangs at %s gives 503 and is not used again",
@@ -44,16 +32,16 @@ test.each(["select_session_account", "begin", 'insert into "photos"', "commit"])
 
 test("a write that waits for a lock gives 503 and is cancelled in PostgreSQL", async () => {
   const client = await signIn(server.url, environment.inbox);
-  await holdLock("begin; lock table visits");
+  await holdLock(environment, "begin; lock table visits");
 
   expect((await client.putVisit(randomUUID())).status).toBe(503);
-  expect(await listLockWaiters()).toEqual([]);
+  expect(await listLockWaiters(environment)).toEqual([]);
 });
 
 test("a migration at start-up waits for longer than the timeout", async () => {
-  const connection = await holdLock("select pg_advisory_lock(hashtext('migrations'))");
+  const connection = await holdLock(environment, "select pg_advisory_lock(hashtext('migrations'))");
   const startup = startServerProcess(variables, getCommandArguments("serve", "--migrate"));
-  await expect.poll(listLockWaiters, { timeout: 60_000 }).toHaveLength(1);
+  await expect.poll(() => listLockWaiters(environment), { timeout: 60_000 }).toHaveLength(1);
 
   await connection.query("select pg_sleep(5), pg_advisory_unlock_all()");
 

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 import { createClient, signIn } from "../support/api-client.js";
+import { holdLock, listLockWaiters } from "../support/database-locks.js";
 import { createEmail, getInstant } from "../support/fixtures.js";
 import { startServerProcess } from "../support/server-process.js";
 import { createTestEnvironment } from "../support/test-environment.js";
@@ -53,6 +54,27 @@ test("pulls during concurrent writes skip nothing", async () => {
   await writes;
   await pullChanges(clients[0]);
   expect(pulledIds).toEqual(writtenIds);
+});
+
+test("a pull does not move its cursor past a write that is slow to commit", async () => {
+  const [firstClient, secondClient] = await signInToBoth();
+  const editedId = await firstClient.createVisit();
+  const { cursor } = await firstClient.pullAll();
+  const lock = await holdLock(
+    environment,
+    `begin; select from visits where id = '${editedId}' for update`,
+  );
+  const slowWrite = firstClient.putVisit(editedId, { updatedAt: getInstant(10) });
+  await expect.poll(() => listLockWaiters(environment)).toHaveLength(1);
+  const laterWrite = secondClient.createVisit();
+  await expect.poll(() => listLockWaiters(environment)).toHaveLength(2);
+
+  const earlyChanges = await secondClient.pullAll(cursor);
+  await lock.query("rollback");
+  const [, createdId] = await Promise.all([slowWrite, laterWrite]);
+
+  const { visits } = await secondClient.pullAll(earlyChanges.cursor);
+  expect(visits.map((visit) => visit.id)).toEqual([editedId, createdId]);
 });
 
 test("a code sent to both at once is accepted once", async () => {
