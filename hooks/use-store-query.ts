@@ -11,6 +11,11 @@ import { STORE_QUERY_KEY } from "@/hooks/runtime/query-client";
 import { useRuntime } from "@/hooks/runtime/runtime-context";
 import type { QueryBuilder } from "@/store/database";
 
+/** What a view needs to show a query's loading and error states. */
+export type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & {
+  refetch(): unknown;
+};
+
 type StoreQueryOptions = {
   isEnabled?: boolean;
   /** Shows the previous key's data while a new key loads, so that filtering does not flicker. */

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { FailureScreen } from "@/components/root/failure-screen";
-import { Screen } from "@/components/ui/screen";
 import { LoadingState } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
 import { RuntimeContext } from "@/hooks/runtime/runtime-context";
 import { useStartup } from "@/hooks/runtime/use-startup";
 

@@ -1,10 +1,11 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import type { QueryState } from "@/hooks/use-store-query";
 import { useColors } from "@/hooks/use-theme";
 
 export function LoadingState(): ReactElement {
@@ -19,6 +20,7 @@ export function LoadingState(): ReactElement {
 
 export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t("error.load.title"));
   return (
     <EmptyState
       icon="alert-circle-outline"
@@ -29,10 +31,6 @@ export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactElement {
     </EmptyState>
   );
 }
-
-export type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "isError"> & {
-  refetch(): unknown;
-};
 
 type QueryViewProps<Data> = { query: QueryState<Data>; children(data: Data): ReactNode };
 

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 
 import { StackHeader } from "@/components/ui/headers";
 import { NotFoundScreen } from "@/components/ui/not-found-screen";
-import { LoadErrorState, LoadingState, type QueryState } from "@/components/ui/query-view";
+import { LoadErrorState, LoadingState } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
+import type { QueryState } from "@/hooks/use-store-query";
 
 type RecordScreenProps<Data> = {
   query: QueryState<Data | null>;

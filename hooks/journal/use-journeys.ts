@@ -1,9 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { uniqBy } from "es-toolkit";
 
-import type { QueryState } from "@/components/ui/query-view";
 import type { PagedList } from "@/hooks/journal/use-visit-pages";
-import { usePagedStoreQuery, useStoreQuery } from "@/hooks/use-store-query";
+import { usePagedStoreQuery, useStoreQuery, type QueryState } from "@/hooks/use-store-query";
 import type { DateRange } from "@/model/date-range";
 import type { Coordinates } from "@/model/geo";
 import {

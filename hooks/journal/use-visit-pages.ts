@@ -1,5 +1,4 @@
-import type { QueryState } from "@/components/ui/query-view";
-import { usePagedStoreQuery } from "@/hooks/use-store-query";
+import { usePagedStoreQuery, type QueryState } from "@/hooks/use-store-query";
 import type { DateRange } from "@/model/date-range";
 import type { TimelineEntry, VisitFilter } from "@/model/timeline";
 import type { QueryBuilder } from "@/store/database";

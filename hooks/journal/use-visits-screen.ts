@@ -1,7 +1,6 @@
 import { useState } from "react";
 
-import type { QueryState } from "@/components/ui/query-view";
-import { useStoreQuery } from "@/hooks/use-store-query";
+import { useStoreQuery, type QueryState } from "@/hooks/use-store-query";
 import { EMPTY_VISIT_FILTER, type VisitFilter } from "@/model/timeline";
 import { hasVisits, listVisitYears } from "@/store/journal/timeline";
 

@@ -2,9 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { QueryState } from "@/components/ui/query-view";
 import { useRuntime } from "@/hooks/runtime/runtime-context";
-import { useStoreQuery } from "@/hooks/use-store-query";
+import { useStoreQuery, type QueryState } from "@/hooks/use-store-query";
 import type { AlbumPhoto } from "@/model/album";
 import type { Photo } from "@/model/visit";
 import { useServices } from "@/platform/services-context";

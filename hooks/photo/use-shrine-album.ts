@@ -1,5 +1,4 @@
-import type { QueryState } from "@/components/ui/query-view";
-import { usePagedStoreQuery } from "@/hooks/use-store-query";
+import { usePagedStoreQuery, type QueryState } from "@/hooks/use-store-query";
 import { arrangeAlbumRows, type AlbumRow } from "@/model/album";
 import { getAlbumPage, type AlbumPage } from "@/store/album";
 

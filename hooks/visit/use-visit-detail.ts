@@ -1,8 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
-import type { QueryState } from "@/components/ui/query-view";
-import { useStoreQuery } from "@/hooks/use-store-query";
+import { useStoreQuery, type QueryState } from "@/hooks/use-store-query";
 import { useGoBackWhen } from "@/hooks/visit/use-go-back-when";
 import { getVisitWithShrine, type VisitWithShrine } from "@/store/visit-with-shrine";
 
