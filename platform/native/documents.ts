@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -10,11 +11,6 @@ const PICKED_FILE_NAME = "picked-document";
 const EXPORT_DIRECTORY_NAME = "export";
 /** Where expo-image-picker and expo-image-manipulator write, inside the cache directory. */
 const IMAGE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
-
-/** File handles are synchronous, so without this a loop over a large file would block input. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Returns a private, seekable copy of the picked document. */
 async function cacheDocument(uri: string): Promise<File> {
@@ -40,7 +36,8 @@ async function pickDocument(): Promise<DocumentReader | null> {
   return {
     byteCount: file.size,
     async read(offset, length) {
-      await yieldToEventLoop();
+      // The handle is synchronous, so a loop over a large file would otherwise block input.
+      await delay(0);
       handle.offset = offset;
       return handle.readBytes(length);
     },
