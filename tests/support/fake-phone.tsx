@@ -8,6 +8,7 @@ import { createDialogs } from "@/dev/stand-ins/dialogs";
 import { Menu } from "@/dev/stand-ins/menu";
 import { failRequestsWhileOffline } from "@/dev/stand-ins/offline-requests";
 import { createSimulatedDevice, type DeviceSwitches } from "@/dev/stand-ins/simulated-device";
+import { injectSqliteFaults } from "@/dev/stand-ins/sqlite-faults";
 import { Tabs } from "@/dev/stand-ins/tabs";
 import type { PickedImage } from "@/platform/file-services";
 import type { PlatformServices } from "@/platform/services";
@@ -59,7 +60,7 @@ export function createFakePhone({ switches = {}, apiUrl }: FakePhoneOptions = {}
   }
 
   const services: PlatformServices = {
-    openSqlite: async () => openNodeSqlite(databasePath),
+    openSqlite: async () => injectSqliteFaults(openNodeSqlite(databasePath), device),
     http,
     createUuid: randomUUID,
     dialogs,
@@ -82,5 +83,5 @@ export function createFakePhone({ switches = {}, apiUrl }: FakePhoneOptions = {}
     views: { DatePicker: FakeDatePicker, MapView, Menu, Pager: FakePager, Tabs },
   };
 
-  return { device, services, documents, photoDirectory, picker, DialogHost };
+  return { device, services, databasePath, documents, photoDirectory, picker, DialogHost };
 }

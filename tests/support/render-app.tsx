@@ -1,3 +1,5 @@
+import { copyFileSync } from "node:fs";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
@@ -12,15 +14,18 @@ import type { Catalogue } from "@/model/catalogue";
 import type { Language } from "@/model/language";
 import type { PlatformServices } from "@/platform/services";
 import { ServicesContext } from "@/platform/services-context";
-import { installBundledCatalogue, installCatalogue } from "@/store/catalogue/install-catalogue";
 import type { Store } from "@/store/store";
 
+import { getCatalogueTemplatePath } from "./catalogue-template";
 import { createFakePhone, type FakePhone, type FakePhoneOptions } from "./fake-phone";
+import { openNodeSqlite } from "./node-sqlite";
 import { seedStore } from "./seed-store";
 import { createTestStore } from "./test-store";
 
 /** A function gets the id of a catalogue shrine from its name. */
 type Route = string | ((getShrineId: (name: string) => Promise<string>) => Promise<string>);
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 export type RenderAppOptions = FakePhoneOptions & {
   route?: Route;
@@ -71,16 +76,15 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { route = "/", language = "en", catalogue, seed = {}, prepare } = options;
   const phone = createFakePhone(options);
   const services = { ...phone.services, ...options.services };
+  copyFileSync(await getCatalogueTemplatePath(catalogue), phone.databasePath);
 
   // The test's own connection: the app does not reload its screens after a write through it.
-  const connection = await phone.services.openSqlite();
+  const connection = openNodeSqlite(phone.databasePath);
   const store = await createTestStore({ connection, photoDirectory: phone.photoDirectory });
   const getShrineId = async (name: string) => (await findSeedShrine(store, name)).id;
   const resolveRoute = (target: Route) =>
     typeof target === "string" ? target : target(getShrineId);
 
-  if (catalogue) await installCatalogue(store.database, catalogue, { downloadedAt: Date.now() });
-  else await installBundledCatalogue(store.database);
   await seedStore(store, seed);
   await AsyncStorage.clear();
   await AsyncStorage.setItem(LANGUAGE_STORAGE_KEY, language);

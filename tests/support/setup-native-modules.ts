@@ -1,6 +1,3 @@
-import { timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
-
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
@@ -18,15 +15,4 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureFirstChildLayout: createLayout(844),
     measureItemLayout: createLayout(60),
   };
-});
-
-// Screens wait for real SQLite, file and image work, on machines of any speed.
-configure({ asyncUtilTimeout: 15_000 });
-
-// The query cache's timers run for minutes and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
 });

@@ -7,9 +7,7 @@ import { listShrineVisits } from "@/store/shrine-visits";
 
 import { createImageFile, type ImageFileOptions } from "./image-files";
 import { pressButton } from "./press-button";
-import { renderApp, type RenderAppOptions } from "./render-app";
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp, type RenderAppOptions, type RenderedApp } from "./render-app";
 
 export const SHRINE_NAME = "八坂神社";
 export const VISIT_ID = getSeedVisitId(0);
@@ -62,7 +60,11 @@ export function createSmallImage(options: ImageFileOptions = {}) {
 }
 
 /** Picks `images` in the gallery and waits until the editor holds `expectedCount` photos. */
-export async function addPhotos(app: App, images: PickedImage[], expectedCount = images.length) {
+export async function addPhotos(
+  app: RenderedApp,
+  images: PickedImage[],
+  expectedCount = images.length,
+) {
   app.picker.pickedImages.push(...images);
   await pressButton("Gallery");
   await screen.findByText(`${expectedCount} / 20`);
@@ -78,18 +80,18 @@ export function waitForEditorToClose() {
   return waitFor(() => expect(screen).not.toHavePathname("/visit-editor"));
 }
 
-export async function listStoredVisits(app: App) {
+export async function listStoredVisits(app: RenderedApp) {
   return listShrineVisits(app.store.database.reader, await app.getShrineId(SHRINE_NAME));
 }
 
 /** Saves the editor and returns the shrine's newest visit. */
-export async function saveEditor(app: App) {
+export async function saveEditor(app: RenderedApp) {
   await pressButton("Save");
   await waitForEditorToClose();
   return (await listStoredVisits(app))[0]!;
 }
 
-export function waitForFileCount(app: App, expectedCount: number) {
+export function waitForFileCount(app: RenderedApp, expectedCount: number) {
   return waitFor(async () =>
     expect(await app.store.photoDirectory.listFileNames()).toHaveLength(expectedCount),
   );
