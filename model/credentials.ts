@@ -2,17 +2,19 @@ import { z } from "zod";
 
 const CODE_LENGTH = 6;
 
-/** Removes what differs between keyboards: full-width forms, spaces and zero-width characters. */
-function normalizeInput(text: string): string {
-  return text.normalize("NFKC").replace(/[\s\p{Cf}]/gu, "");
-}
-
+/** A Japanese keyboard types full-width forms, 。 for a dot and ー for a hyphen. */
 export function normalizeEmail(text: string): string {
-  return normalizeInput(text).toLowerCase();
+  return text
+    .normalize("NFKC")
+    .replace(/[\s\p{Cf}]/gu, "")
+    .replaceAll("。", ".")
+    .replace(/[ー−\p{Pd}]/gu, "-")
+    .toLowerCase();
 }
 
+/** Keeps only the digits, so that a code can be pasted with the text around it. */
 export function normalizeCode(text: string): string {
-  return normalizeInput(text).replaceAll("-", "");
+  return text.normalize("NFKC").replace(/\D/g, "");
 }
 
 /** Uses the lenient HTML rule, because old Japanese carrier addresses have consecutive dots. */
@@ -21,5 +23,5 @@ export function isValidEmail(normalizedEmail: string): boolean {
 }
 
 export function isValidCode(normalizedCode: string): boolean {
-  return normalizedCode.length === CODE_LENGTH && /^\d+$/.test(normalizedCode);
+  return normalizedCode.length === CODE_LENGTH;
 }
