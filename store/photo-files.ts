@@ -152,17 +152,26 @@ export function createPhoto(
   );
 }
 
-/** Writes a restored or imported photo that has no file yet, byte for byte, and its thumbnail. */
-export async function storePhotoBytes(store: Store, id: string, bytes: Uint8Array): Promise<void> {
+/**
+ * Writes a restored or imported photo that has no file yet, byte for byte, and its thumbnail.
+ * Returns the photo's upright size.
+ */
+export async function storePhotoBytes(
+  store: Store,
+  id: string,
+  bytes: Uint8Array,
+): Promise<ImageSize> {
   if (!hasJpegEndMarker(bytes)) {
     throw new PhotoFileError("unreadable", `The bytes of photo ${id} have no JPEG end marker.`);
   }
   const fileName = getPhotoFileName(id);
-  await writeAllOrNothing(store, id, async () => {
+  return writeAllOrNothing(store, id, async () => {
     await store.photoDirectory.writeFile(fileName, bytes);
     const uri = store.photoDirectory.getUri(fileName);
-    await runWithDecodedImage(store, uri, "storedPhoto", (image) =>
-      writeJpeg(store, image, getThumbnailFileName(id), { size: calculateThumbnailSize(image) }),
-    );
+    return runWithDecodedImage(store, uri, "storedPhoto", async (image) => {
+      const size = calculateThumbnailSize(image);
+      await writeJpeg(store, image, getThumbnailFileName(id), { size });
+      return { width: image.width, height: image.height };
+    });
   });
 }

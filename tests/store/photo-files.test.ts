@@ -115,6 +115,13 @@ describe("storePhotoBytes", () => {
     });
   });
 
+  test("returns the decoded size", async () => {
+    const { filePath } = await createImageFile({ width: 40, height: 30 });
+    const bytes = new Uint8Array(await fs.readFile(filePath));
+
+    expect(await storePhotoBytes(store, "restored", bytes)).toEqual({ width: 40, height: 30 });
+  });
+
   test.each([
     ["a truncated JPEG", (bytes: Uint8Array) => bytes.subarray(0, -100)],
     ["a JPEG without its header", (bytes: Uint8Array) => bytes.subarray(100)],
