@@ -65,7 +65,7 @@ export function fetchCatalogueVersion(http: AxiosInstance): Promise<CatalogueVer
   );
 }
 
-/** Returns the body's decompressed length: progress events count decompressed bytes. */
+/** Returns the decompressed length, which progress events count. On Android they count nothing. */
 async function fetchCatalogueLength(http: AxiosInstance): Promise<number> {
   const response = await http.head("/catalogue", { timeout: REQUEST_TIMEOUT_MS });
   return Number(response.headers["x-uncompressed-length"]);

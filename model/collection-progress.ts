@@ -7,22 +7,24 @@ import type { GlossaryEntry, ShrineSummary } from "@/model/shrine";
 export type CollectionProgress = GlossaryEntry &
   Completion & { id: string; shrines: ShrineSummary[] };
 
-export type CollectionGoal = { collection: CollectionProgress; nextShrine: ShrineSummary };
+type CollectionGoal = { collection: CollectionProgress; nextShrine: ShrineSummary };
 
 export function countRemaining({ visitedCount, totalCount }: Completion): number {
   return totalCount - visitedCount;
 }
 
-/** Of the begun collections, the one with the fewest shrines left; else the most local one. */
+/** Of the started collections, the one with the fewest shrines left; else the most local one. */
 function selectCollection(
   collections: CollectionProgress[],
   position: Coordinates | null,
 ): CollectionProgress | undefined {
-  const unfinished = collections.filter((collection) => countRemaining(collection) > 0);
-  const begun = unfinished.filter((collection) => collection.visitedCount > 0);
-  if (begun.length > 0) return minBy(begun, countRemaining);
-  if (!position) return minBy(unfinished, countRemaining);
-  return minBy(unfinished, ({ shrines }) =>
+  const unfinishedCollections = collections.filter((collection) => countRemaining(collection) > 0);
+  const startedCollections = unfinishedCollections.filter(
+    (collection) => collection.visitedCount > 0,
+  );
+  if (startedCollections.length > 0) return minBy(startedCollections, countRemaining);
+  if (!position) return minBy(unfinishedCollections, countRemaining);
+  return minBy(unfinishedCollections, ({ shrines }) =>
     Math.max(...shrines.map((shrine) => calculateDistance(position, shrine))),
   );
 }

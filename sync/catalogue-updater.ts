@@ -12,7 +12,7 @@ import { installCatalogue } from "@/store/catalogue/install-catalogue";
 import type { Database } from "@/store/database";
 
 /** "unreachable" covers being offline, a timeout and a dropped connection. */
-export type CatalogueFailureCause = "unreachable" | "server" | "invalid" | "storage";
+type CatalogueFailureCause = "unreachable" | "server" | "invalid" | "storage";
 
 export type CatalogueUpdateStatus =
   | { phase: "idle" | "checking" | "upToDate" }
