@@ -22,7 +22,6 @@ export function startBackgroundWork(runtime: Runtime, queryClient: QueryClient):
   return () => {
     appStateSubscription.remove();
     stopReloading();
-    // A retry after an unexpected error creates a new engine, which must not run beside this one.
     void syncStart.then(() => syncEngine.stop());
   };
 }

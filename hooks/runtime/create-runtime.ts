@@ -11,7 +11,9 @@ import { createSyncEngine, type SyncEngine } from "@/sync/sync-engine";
 /** The objects that live as long as the app does. */
 export type Runtime = { store: Store; syncEngine: SyncEngine; catalogueUpdater: CatalogueUpdater };
 
-export async function createRuntime(services: PlatformServices): Promise<Runtime> {
+const runtimes = new WeakMap<PlatformServices, Promise<Runtime>>();
+
+async function createRuntime(services: PlatformServices): Promise<Runtime> {
   const { photoDirectory, images, createUuid, http, tokenStorage, network } = services;
   const getTime = (): number => Date.now();
   const database = await openDatabase(await services.openSqlite());
@@ -34,4 +36,19 @@ export async function createRuntime(services: PlatformServices): Promise<Runtime
     storage: AsyncStorage,
   });
   return { store, syncEngine, catalogueUpdater };
+}
+
+/**
+ * Creates the runtime once per process. The root mounts again after an unexpected error and when
+ * Android recreates the activity, while an import or a catalogue update can still be writing.
+ */
+export function getRuntime(services: PlatformServices): Promise<Runtime> {
+  const runtime =
+    runtimes.get(services) ??
+    createRuntime(services).catch((error: unknown) => {
+      runtimes.delete(services);
+      throw error;
+    });
+  runtimes.set(services, runtime);
+  return runtime;
 }

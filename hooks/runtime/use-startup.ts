@@ -8,7 +8,7 @@ import { useEffect } from "react";
 
 import { MINCHO_FONT_FAMILY } from "@/constants/theme";
 import { startBackgroundWork } from "@/hooks/runtime/background-work";
-import { createRuntime, type Runtime } from "@/hooks/runtime/create-runtime";
+import { getRuntime, type Runtime } from "@/hooks/runtime/create-runtime";
 import { useLanguagePreference } from "@/hooks/use-language-preference";
 import { i18n } from "@/locales/i18n";
 import { resolveLanguage } from "@/model/language";
@@ -40,7 +40,7 @@ export function useStartup(): Startup {
     data: runtime,
     isError,
     refetch,
-  } = useQuery({ queryKey: ["runtime"], queryFn: () => createRuntime(services) });
+  } = useQuery({ queryKey: ["runtime"], queryFn: () => getRuntime(services) });
 
   useEffect(() => runtime && startBackgroundWork(runtime, queryClient), [runtime, queryClient]);
 

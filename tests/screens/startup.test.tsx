@@ -1,4 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import type { ReactElement } from "react";
+import { Text } from "react-native";
 
 import type { PlatformViews } from "@/platform/views";
 import { openNodeSqlite } from "@/tests/support/node-sqlite";
@@ -39,4 +41,20 @@ test("an unexpected error in a screen shows a page with a retry", async () => {
 
   expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+test("a retry after an unexpected error does not open the database a second time", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const Tabs = jest.fn<ReactElement, []>(() => {
+    throw new Error("The tab bar failed to render.");
+  });
+  const openSqlite = jest.fn(async () => openNodeSqlite());
+  const views: Partial<PlatformViews> = { Tabs };
+  await renderApp({ services: { openSqlite, views: views as PlatformViews } });
+
+  Tabs.mockImplementation(() => <Text>Tabs</Text>);
+  await userEvent.press(await screen.findByRole("button", { name: "Try again" }));
+
+  expect(await screen.findByText("Tabs")).toBeOnTheScreen();
+  expect(openSqlite).toHaveBeenCalledTimes(1);
 });

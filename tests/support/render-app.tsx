@@ -109,7 +109,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
     /** Kills the app and launches it again with the same storage. */
     async relaunch(nextRoute: Route = "/") {
       screen.unmount();
-      await launchApp(phone, services, await resolveRoute(nextRoute));
+      // A new process has new services, and so a new runtime.
+      await launchApp(phone, { ...services }, await resolveRoute(nextRoute));
     },
   };
 }
