@@ -8,27 +8,21 @@ import { projectFromMap, projectToMap } from "@/model/map-projection";
 import type { ShrineSummary } from "@/model/shrine";
 import { selectShrineTitle } from "@/model/shrine-labels";
 
-/** Holds the largest collection, whose map shows every shrine at once. */
-export const MAX_UNCLUSTERED_COUNT = 120;
-
 export function createClusterMarker(group: PlacedGroup, zoom: number): MapMarker {
   const { status, shrineCount, shrineKey } = group;
   const id = `cluster:${zoom}:${status}:${Math.round(group.mapX)}:${shrineKey}`;
   return { kind: "cluster", id, status, shrineCount, ...projectFromMap(group) };
 }
 
-/** Returns a pin for each of a few `shrines`, or the viewport's pins and clusters of many. */
+/** Returns the pins and clusters of `shrines` in the padded `viewport`; none overlaps another. */
 export function arrangeShrineMarkers(
   shrines: ShrineSummary[],
-  viewport: MapViewport | null,
+  viewport: MapViewport,
   language: Language,
 ): MapMarker[] {
   const pins = shrines.map((shrine) =>
     createShrineMarker(shrine, selectShrineTitle(shrine, language)),
   );
-  if (pins.length <= MAX_UNCLUSTERED_COUNT) return pins;
-  if (!viewport) return [];
-
   const grid = createMapGrid(viewport);
   const pinsById = keyBy(pins, (pin) => pin.id);
   const groups = pins

@@ -5,7 +5,7 @@ import { Banner } from "@/components/ui/banner";
 import type { UserLocation } from "@/hooks/location/use-user-location";
 import { useServices } from "@/platform/services-context";
 
-type LocationBannerProps = { location: UserLocation; onRequest(): void; onDismiss?(): void };
+type LocationBannerProps = { location: UserLocation; onRequest(): void; onDismiss(): void };
 
 /** Says why there is no position and how to get one. Renders nothing while there is one. */
 export function LocationBanner({

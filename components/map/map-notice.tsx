@@ -42,7 +42,9 @@ export function MapNotice({ map }: { map: MapScreenState }): ReactElement {
       />
     );
   }
-  if (map.mapProblem) return <MapProblemBanner problem={map.mapProblem} />;
+  if (map.mapProblem) {
+    return <MapProblemBanner problem={map.mapProblem} onDismiss={map.dismissMapProblem} />;
+  }
   if (map.visitedFilter === "visited" && map.markers.length === 0) {
     return <Banner icon="map-marker-question-outline" title={t("map.empty.title")} />;
   }

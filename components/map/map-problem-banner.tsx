@@ -4,13 +4,16 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/banner";
 import type { MapProblem } from "@/hooks/map/use-map-problem";
 
-export function MapProblemBanner({ problem }: { problem: MapProblem }): ReactElement {
+type MapProblemBannerProps = { problem: MapProblem; onDismiss(): void };
+
+export function MapProblemBanner({ problem, onDismiss }: MapProblemBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Banner
       icon="cloud-off-outline"
       title={t(`map.${problem}.title`)}
       message={t("map.offline.message")}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -12,6 +12,7 @@ import { AppMap } from "@/components/ui/app-map";
 import { FloatingSurface } from "@/components/ui/floating-surface";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { StatusBarScrim } from "@/components/ui/status-bar-scrim";
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useMapScreen } from "@/hooks/map/use-map-screen";
 import { MIN_PIN_ZOOM } from "@/model/custom-shrine-form";
@@ -27,7 +28,7 @@ export function MapScreen(): ReactElement {
   const top = insets.top + SPACING.sm;
 
   function addShrine({ lat, lng }: Coordinates): void {
-    router.push({ pathname: "/custom-shrine-editor", params: { lat, lng } });
+    router.navigate({ pathname: "/custom-shrine-editor", params: { lat, lng } });
   }
 
   return (
@@ -45,6 +46,7 @@ export function MapScreen(): ReactElement {
         onViewportChange={map.setViewport}
         onLoadStateChange={map.setLoadState}
       />
+      <StatusBarScrim />
       <View style={[styles.overlay, { top }]}>
         <FloatingSurface style={styles.filter}>
           <VisitedFilterControl value={map.visitedFilter} onChange={map.setVisitedFilter} />

@@ -35,7 +35,7 @@ export function PinCard({ shrineId, userPosition }: PinCardProps): ReactElement 
               <Icon name="chevron-right" color="textSecondary" />
             </View>
           }
-          onPress={() => router.push(`/shrine/${shrineId}`)}
+          onPress={() => router.navigate(`/shrine/${shrineId}`)}
         />
       </FloatingSurface>
     </Animated.View>

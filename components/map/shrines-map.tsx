@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,8 +24,8 @@ export type ShrinesMapProps = {
 export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useUserLocation();
-  const { mapProps, problem, revealMarker } = useShrinesMap(shrines);
-  const [selectedId, setSelectedId] = useState<string>();
+  const { mapProps, problem, dismissProblem, selection } = useShrinesMap(shrines);
+  const { selectedShrineId } = selection;
   const bottom = insets.bottom + EDGE_INSET;
 
   return (
@@ -34,20 +34,19 @@ export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
         {...mapProps}
         isInteractive
         route={route}
-        selectedMarkerId={selectedId}
+        selectedMarkerId={selectedShrineId}
         userPosition={position}
         contentInsets={{ top: EDGE_INSET, left: EDGE_INSET, right: EDGE_INSET, bottom }}
-        onMarkerPress={(marker) => {
-          setSelectedId(marker.kind === "shrine" ? marker.id : undefined);
-          revealMarker(marker);
-        }}
-        onMapPress={() => setSelectedId(undefined)}
+        onMarkerPress={selection.pressMarker}
+        onMapPress={selection.clearSelection}
       />
       <View style={[styles.overlay, { top: SPACING.md }]}>
-        {problem && <MapProblemBanner problem={problem} />}
+        {problem && <MapProblemBanner problem={problem} onDismiss={dismissProblem} />}
       </View>
       <View style={[styles.overlay, { bottom: insets.bottom + SPACING.sm }]}>
-        {selectedId && <PinCard key={selectedId} shrineId={selectedId} userPosition={position} />}
+        {selectedShrineId && (
+          <PinCard key={selectedShrineId} shrineId={selectedShrineId} userPosition={position} />
+        )}
       </View>
     </View>
   );

@@ -1,11 +1,10 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PhotoImage } from "@/components/photo/photo-image";
 import { ShrineMap } from "@/components/shrine-detail/shrine-map";
-import { useColors } from "@/hooks/use-theme";
+import { StatusBarScrim } from "@/components/ui/status-bar-scrim";
 import type { ShrineSummary } from "@/model/shrine";
 import type { Photo } from "@/model/visit";
 
@@ -20,18 +19,13 @@ type ShrineCoverProps = { shrine: ShrineSummary; photo: Photo | undefined };
 
 /** The user's own photo of the shrine, or its map when there is none. */
 export function ShrineCover({ shrine, photo }: ShrineCoverProps): ReactElement {
-  const { background } = useColors();
   const { top } = useSafeAreaInsets();
   const height = top + useCoverHeight();
   if (!photo) return <ShrineMap shrine={shrine} height={height} topInset={top} />;
   return (
     <View>
       <PhotoImage photo={photo} resolution="full" style={{ height }} />
-      {/* Keeps the status bar's text readable over any photo. */}
-      <LinearGradient
-        colors={[`${background}B3`, `${background}00`]}
-        style={[StyleSheet.absoluteFill, { height: top * 1.4 }]}
-      />
+      <StatusBarScrim />
     </View>
   );
 }

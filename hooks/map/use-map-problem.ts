@@ -8,12 +8,18 @@ const STALL_TIMEOUT_MS = 3000;
 
 export type MapProblem = "offline" | "failed";
 
-type MapProblemState = { problem: MapProblem | null; setLoadState(state: MapLoadState): void };
+type MapProblemState = {
+  problem: MapProblem | null;
+  setLoadState(state: MapLoadState): void;
+  /** Hides the current problem, also when it recurs on an unsteady connection. */
+  dismissProblem(): void;
+};
 
 export function useMapProblem(): MapProblemState {
   const isOnline = useIsOnline();
   const [loadState, setLoadState] = useState<MapLoadState>("loading");
   const [hasLoaded, setHasLoaded] = useState(false);
+  const [dismissedProblem, setDismissedProblem] = useState<MapProblem | null>(null);
   if (loadState === "loaded" && !hasLoaded) setHasLoaded(true);
 
   useEffect(() => {
@@ -22,8 +28,17 @@ export function useMapProblem(): MapProblemState {
     return () => clearTimeout(timer);
   }, [isOnline, loadState]);
 
-  if (loadState !== "failed") return { problem: null, setLoadState };
-  if (!isOnline) return { problem: "offline", setLoadState };
-  // Mapbox reports "loaded" only once, so nothing would clear the error of a later tile.
-  return { problem: hasLoaded ? null : "failed", setLoadState };
+  function findProblem(): MapProblem | null {
+    if (loadState !== "failed") return null;
+    if (!isOnline) return "offline";
+    // Mapbox reports "loaded" only once, so nothing would clear the error of a later tile.
+    return hasLoaded ? null : "failed";
+  }
+
+  const problem = findProblem();
+  return {
+    problem: problem === dismissedProblem ? null : problem,
+    setLoadState,
+    dismissProblem: () => setDismissedProblem(problem),
+  };
 }

@@ -1,24 +1,23 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
 
 import { useUserLocation, type UserLocation } from "@/hooks/location/use-user-location";
 import { useMapCamera } from "@/hooks/map/use-map-camera";
 import { useMapMarkers } from "@/hooks/map/use-map-markers";
 import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
+import { useMarkerSelection, type MarkerSelection } from "@/hooks/map/use-marker-selection";
 import { useViewport } from "@/hooks/map/use-viewport";
-import { createMarkerCamera, type MapCamera, type MapMarker, type MapViewport } from "@/model/map";
+import type { MapCamera, MapMarker, MapViewport } from "@/model/map";
 import type { VisitedFilter } from "@/model/shrine";
 import type { MapLoadState } from "@/platform/views";
 
-export type MapScreenState = {
+export type MapScreenState = MarkerSelection & {
   camera: MapCamera;
   viewport: MapViewport | null;
   markers: MapMarker[];
   hasMarkerError: boolean;
   mapProblem: MapProblem | null;
   visitedFilter: VisitedFilter;
-  selectedShrineId: string | undefined;
   location: UserLocation;
   /** True from a press of "Near me" until its notice is dismissed. */
   isLocationNoticeVisible: boolean;
@@ -26,11 +25,10 @@ export type MapScreenState = {
   setLoadState(state: MapLoadState): void;
   setVisitedFilter(filter: VisitedFilter): void;
   reloadMarkers(): void;
-  pressMarker(marker: MapMarker): void;
-  clearSelection(): void;
   showNearby(): void;
   showJapan(): void;
   dismissLocationNotice(): void;
+  dismissMapProblem(): void;
 };
 
 export function useMapScreen(): MapScreenState {
@@ -39,29 +37,19 @@ export function useMapScreen(): MapScreenState {
   const { camera, setCamera, showJapan, showNearby } = useMapCamera(location);
   const [viewport, setViewport] = useViewport();
   const [visitedFilter, setVisitedFilter] = useState<VisitedFilter>("all");
-  const [selectedShrineId, setSelectedShrineId] = useState<string>();
+  const selection = useMarkerSelection(viewport, setCamera);
   const [isLocationNoticeVisible, setIsLocationNoticeVisible] = useState(false);
   const { markers, isError, reload } = useMapMarkers(viewport, visitedFilter);
-  const { problem, setLoadState } = useMapProblem();
-
-  // Android's Back closes the pin card before it leaves the app.
-  useEffect(() => {
-    if (Platform.OS !== "android" || !isFocused || selectedShrineId === undefined) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setSelectedShrineId(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, selectedShrineId]);
+  const { problem, setLoadState, dismissProblem } = useMapProblem();
 
   return {
+    ...selection,
     camera,
     viewport,
     markers,
     hasMarkerError: isError,
     mapProblem: problem,
     visitedFilter,
-    selectedShrineId,
     location,
     isLocationNoticeVisible,
     setViewport,
@@ -69,14 +57,8 @@ export function useMapScreen(): MapScreenState {
     reloadMarkers: reload,
     setVisitedFilter(filter) {
       setVisitedFilter(filter);
-      setSelectedShrineId(undefined);
+      selection.clearSelection();
     },
-    pressMarker(marker) {
-      setSelectedShrineId(marker.kind === "shrine" ? marker.id : undefined);
-      const nextCamera = viewport && createMarkerCamera(marker, viewport);
-      if (nextCamera) setCamera(nextCamera);
-    },
-    clearSelection: () => setSelectedShrineId(undefined),
     showNearby() {
       setIsLocationNoticeVisible(true);
       showNearby();
@@ -86,5 +68,6 @@ export function useMapScreen(): MapScreenState {
       showJapan();
     },
     dismissLocationNotice: () => setIsLocationNoticeVisible(false),
+    dismissMapProblem: dismissProblem,
   };
 }

@@ -1,10 +1,11 @@
 import { useState } from "react";
 
 import { useMapProblem, type MapProblem } from "@/hooks/map/use-map-problem";
+import { useMarkerSelection, type MarkerSelection } from "@/hooks/map/use-marker-selection";
 import { useViewport } from "@/hooks/map/use-viewport";
 import { useLanguage } from "@/hooks/use-language";
 import { calculateEnclosingBounds } from "@/model/geo";
-import { createMarkerCamera, type MapCamera, type MapMarker } from "@/model/map";
+import type { MapCamera } from "@/model/map";
 import type { ShrineSummary } from "@/model/shrine";
 import { arrangeShrineMarkers } from "@/model/shrine-markers";
 import type { MapViewProps } from "@/platform/views";
@@ -14,28 +15,28 @@ const MIN_MARGIN_METRES = 500;
 type ShrinesMapState = {
   mapProps: Pick<MapViewProps, "camera" | "markers" | "onViewportChange" | "onLoadStateChange">;
   problem: MapProblem | null;
-  revealMarker(marker: MapMarker): void;
+  dismissProblem(): void;
+  selection: MarkerSelection;
 };
 
 /** The state of a map that opens on all of `shrines`. */
 export function useShrinesMap(shrines: ShrineSummary[]): ShrinesMapState {
   const language = useLanguage();
   const [viewport, setViewport] = useViewport();
-  const { problem, setLoadState } = useMapProblem();
+  const { problem, setLoadState, dismissProblem } = useMapProblem();
   const [camera, setCamera] = useState<MapCamera>(() => ({
     bounds: calculateEnclosingBounds(shrines, MIN_MARGIN_METRES),
   }));
+  const selection = useMarkerSelection(viewport, setCamera);
   return {
     mapProps: {
       camera,
-      markers: arrangeShrineMarkers(shrines, viewport, language),
+      markers: viewport ? arrangeShrineMarkers(shrines, viewport, language) : [],
       onViewportChange: setViewport,
       onLoadStateChange: setLoadState,
     },
     problem,
-    revealMarker(marker) {
-      const nextCamera = viewport && createMarkerCamera(marker, viewport);
-      if (nextCamera) setCamera(nextCamera);
-    },
+    dismissProblem,
+    selection,
   };
 }

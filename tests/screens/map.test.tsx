@@ -168,3 +168,12 @@ test("a failed tile leaves no banner over a loaded map while online", async () =
 
   expect(screen.queryByText("Couldn’t load the map")).not.toBeOnTheScreen();
 });
+
+test("the offline banner can be closed", async () => {
+  await renderMap({ switches: { isOffline: true } });
+  await screen.findByText("Map unavailable offline");
+
+  await pressButton("Close");
+
+  expect(screen.queryByText("Map unavailable offline")).not.toBeOnTheScreen();
+});
