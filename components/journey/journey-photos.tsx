@@ -1,12 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { PhotoTile, useTileLabel } from "@/components/photo/photo-tile";
+import { PhotoTile } from "@/components/photo/photo-tile";
+import { ViewerLink } from "@/components/photo/viewer-link";
 import { Section } from "@/components/ui/section";
-import { Touchable } from "@/components/ui/touchable";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useLanguage } from "@/hooks/use-language";
 import { selectShrineTitle } from "@/model/shrine-labels";
@@ -19,9 +18,7 @@ type JourneyPhotosProps = { entries: TimelineEntry[]; onEndReached(): void };
 /** A strip of the visits' photos; each opens in its visit's viewer. */
 export function JourneyPhotos({ entries, onEndReached }: JourneyPhotosProps): ReactElement | null {
   const { t } = useTranslation();
-  const router = useRouter();
   const language = useLanguage();
-  const createTileLabel = useTileLabel();
   const tiles = entries.flatMap(({ visit, shrine }) =>
     visit.photos.map((photo) => ({ photo, visitId: visit.id, shrine })),
   );
@@ -39,21 +36,18 @@ export function JourneyPhotos({ entries, onEndReached }: JourneyPhotosProps): Re
         style={styles.strip}
         contentContainerStyle={styles.content}
         renderItem={({ item: { photo, visitId, shrine }, index }) => (
-          <Touchable
-            aria-label={createTileLabel(
-              photo,
-              t("journey.photo", {
+          <View style={styles.tile}>
+            <ViewerLink
+              scope={{ visitId }}
+              photo={photo}
+              label={t("journey.photo", {
                 number: index + 1,
                 shrineName: selectShrineTitle(shrine, language),
-              }),
-            )}
-            onPress={() =>
-              router.push({ pathname: "/photo-viewer", params: { visitId, photoId: photo.id } })
-            }
-            style={styles.tile}
-          >
-            <PhotoTile photo={photo} size={TILE_SIZE} />
-          </Touchable>
+              })}
+            >
+              <PhotoTile photo={photo} size={TILE_SIZE} />
+            </ViewerLink>
+          </View>
         )}
       />
     </Section>

@@ -1,15 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
-import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { PhotoGrid } from "@/components/photo/photo-grid";
-import { PhotoTile, useTileLabel } from "@/components/photo/photo-tile";
+import { PhotoTile } from "@/components/photo/photo-tile";
+import { ViewerLink } from "@/components/photo/viewer-link";
 import { CardGroup } from "@/components/ui/card";
 import { useContentPadding } from "@/components/ui/screen";
 import { SectionHeading } from "@/components/ui/section";
-import { Touchable } from "@/components/ui/touchable";
 import { ShrineCaption } from "@/components/visit/shrine-caption";
 import { SPACING } from "@/constants/theme";
 import { PHOTO_GRID_GAP, usePhotoGrid } from "@/hooks/photo/use-photo-grid";
@@ -41,9 +40,7 @@ export function AlbumList({ shrine, rows, onEndReached }: AlbumListProps): React
 
 function AlbumListRow({ row }: { row: AlbumRow }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const language = useLanguage();
-  const createTileLabel = useTileLabel();
   const { tileSize } = usePhotoGrid();
   const date = formatCalendarDate(row.visitDate, "full", language);
 
@@ -58,22 +55,15 @@ function AlbumListRow({ row }: { row: AlbumRow }): ReactElement {
     <View style={styles.photos}>
       <PhotoGrid>
         {row.photos.map((photo, columnIndex) => (
-          <Touchable
+          <ViewerLink
             // A key that names the column lets the list recycle the tile.
             key={columnIndex}
-            aria-label={createTileLabel(
-              photo,
-              t("photo.album.photo", { number: row.firstIndex + columnIndex + 1, date }),
-            )}
-            onPress={() =>
-              router.push({
-                pathname: "/photo-viewer",
-                params: { shrineId: photo.shrineId, photoId: photo.id },
-              })
-            }
+            scope={{ shrineId: photo.shrineId }}
+            photo={photo}
+            label={t("photo.album.photo", { number: row.firstIndex + columnIndex + 1, date })}
           >
             <PhotoTile photo={photo} size={tileSize} />
-          </Touchable>
+          </ViewerLink>
         ))}
       </PhotoGrid>
     </View>

@@ -34,7 +34,7 @@ export function AlbumScreen({ shrine }: { shrine: ShrineIdentity }): ReactElemen
               <Button
                 label={t("visit.editor.newTitle")}
                 onPress={() =>
-                  router.push({ pathname: "/visit-editor", params: { shrineId: shrine.id } })
+                  router.navigate({ pathname: "/visit-editor", params: { shrineId: shrine.id } })
                 }
               />
             </EmptyState>

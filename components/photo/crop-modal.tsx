@@ -27,7 +27,7 @@ export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
-  const { state, dispatch, isApplying, failureCause, apply } = usePhotoCrop(photo, onFinish);
+  const { state, dispatch, isApplying, failureCause, applyCrop } = usePhotoCrop(photo, onFinish);
 
   function cancelCrop(): void {
     // Closing now would orphan the file that is being written.
@@ -46,7 +46,7 @@ export function CropModal({ photo, onFinish }: CropModalProps): ReactElement {
       <GestureHandlerRootView>
         <Screen>
           <StackHeader isModal title={t("photo.crop.title")} onClose={cancelCrop}>
-            <Button isCompact label={t("common.done")} isBusy={isApplying} onPress={apply} />
+            <Button isCompact label={t("common.done")} isBusy={isApplying} onPress={applyCrop} />
           </StackHeader>
           <CropCanvas photo={photo} state={state} dispatch={dispatch} />
           <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>

@@ -32,6 +32,7 @@ export function DateField({ control, recentDate }: DateFieldProps): ReactElement
     <Button
       isCompact
       variant="tinted"
+      icon="history"
       label={t("visit.field.recentDate", {
         date: formatCalendarDate(recentDate, "medium", language),
       })}

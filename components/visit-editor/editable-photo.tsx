@@ -38,13 +38,13 @@ function useMenuItems({ photo, index, editing }: EditablePhotoProps): MenuItem[]
       .map(({ id, targetIndex }) => ({
         id,
         label: t(`photo.action.${id}`),
-        onSelect: () => editing.move(photo, targetIndex),
+        onSelect: () => editing.movePhoto(photo, targetIndex),
       })),
     {
       id: "remove",
       label: t("photo.action.remove"),
       isDestructive: true,
-      onSelect: () => editing.remove(photo),
+      onSelect: () => editing.removePhoto(photo),
     },
   ];
 }

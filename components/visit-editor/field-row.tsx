@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    rowGap: SPACING.xs,
   },
   error: { marginTop: -SPACING.xs, paddingBottom: SPACING.xs },
 });

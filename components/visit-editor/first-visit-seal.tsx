@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
+  FadeOut,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -65,7 +66,10 @@ function SealCard({ seal: { milestone, shrine } }: { seal: EarnedSeal }): ReactE
 
   const cardColors = { backgroundColor: colors.paper, boxShadow: `0 8px 40px ${colors.shadow}` };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.shadow }]}>
+    <Animated.View
+      exiting={FadeOut}
+      style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.shadow }]}
+    >
       <View style={[styles.card, cardColors, { borderColor: colors.separator }]}>
         <Animated.View style={stampStyle}>
           <Seal inscription={INSCRIPTIONS[milestone]} label={t("shrine.visited")} size={132} />
@@ -74,7 +78,7 @@ function SealCard({ seal: { milestone, shrine } }: { seal: EarnedSeal }): ReactE
           {message}
         </AppText>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

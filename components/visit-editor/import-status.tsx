@@ -14,14 +14,17 @@ export function ImportStatus({ photoImport }: { photoImport: PhotoImport }): Rea
   const { progress, failure, dismissFailure } = photoImport;
   const progressLabel =
     progress &&
-    t("photo.import.progress", { number: progress.doneCount + 1, total: progress.totalCount });
+    t("photo.import.progress", { number: progress.completedCount + 1, total: progress.totalCount });
   useAnnouncement(progressLabel);
 
   if (progress && progressLabel) {
     return (
       <Card>
         <AppText variant="label">{progressLabel}</AppText>
-        <ProgressBar label={progressLabel} fraction={progress.doneCount / progress.totalCount} />
+        <ProgressBar
+          label={progressLabel}
+          fraction={progress.completedCount / progress.totalCount}
+        />
       </Card>
     );
   }

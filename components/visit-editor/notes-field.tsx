@@ -3,13 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TextField } from "@/components/ui/text-field";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useVisitField, type VisitFieldProps } from "@/hooks/visit-editor/use-visit-field";
 import { MAX_NOTES_LENGTH } from "@/model/visit";
 import { countCodePoints } from "@/model/visit-validation";
 
+/** Long notes scroll inside the field, so that the counter and the error fit on one screen. */
+const MAX_HEIGHT = 220;
+
 export function NotesField({ control }: VisitFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, error, onChange } = useVisitField(control, "notes");
+  const isTextLarge = useIsTextLarge();
   const [initialNotes] = useState(value);
   return (
     <TextField
@@ -20,10 +25,12 @@ export function NotesField({ control }: VisitFieldProps): ReactElement {
       defaultValue={initialNotes}
       error={error}
       onChangeText={onChange}
-      style={styles.input}
+      style={[styles.input, isTextLarge && styles.tallInput]}
     />
   );
 }
 
-// Long notes scroll inside the field, so that the counter and the error fit on one screen.
-const styles = StyleSheet.create({ input: { maxHeight: 220 } });
+const styles = StyleSheet.create({
+  input: { maxHeight: MAX_HEIGHT },
+  tallInput: { minHeight: MAX_HEIGHT },
+});

@@ -7,42 +7,49 @@ import { Button } from "@/components/ui/button";
 import { SPACING } from "@/constants/theme";
 import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import type { PhotoImport } from "@/hooks/visit-editor/use-photo-import";
+import type { PhotoSource } from "@/platform/file-services";
 import { useServices } from "@/platform/services-context";
 
 const SOURCE_ICONS = { camera: "camera", gallery: "image" } as const;
 
-/** A button for each available source, and a settings link for each denied one. */
-export function PhotoSources({ photoImport }: { photoImport: PhotoImport }): ReactElement {
+export function PhotoSourceButtons({
+  photoImport,
+}: {
+  photoImport: PhotoImport;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const { links } = useServices();
   const isTextLarge = useIsTextLarge();
-  const { availableSources, deniedSources, isBusy, addPhotos } = photoImport;
+  const { availableSources, isBusy, addPhotos } = photoImport;
+  if (availableSources.length === 0) return null;
   return (
-    <>
-      <View style={[styles.buttons, !isTextLarge && styles.buttonRow]}>
-        {availableSources.map((source) => (
-          <Button
-            key={source}
-            variant="secondary"
-            icon={SOURCE_ICONS[source]}
-            label={t(`photo.source.${source}`)}
-            isDisabled={isBusy}
-            onPress={() => addPhotos(source)}
-            style={!isTextLarge && styles.rowButton}
-          />
-        ))}
-      </View>
-      {deniedSources.map((source) => (
-        <Banner
+    <View style={[styles.buttons, !isTextLarge && styles.buttonRow]}>
+      {availableSources.map((source) => (
+        <Button
           key={source}
-          icon={`${SOURCE_ICONS[source]}-off-outline`}
-          title={t(`photo.denied.${source}`)}
-          message={t("photo.denied.message")}
-          action={{ label: t("common.openSettings"), onPress: () => links.openSystemSettings() }}
+          variant="secondary"
+          icon={SOURCE_ICONS[source]}
+          label={t(`photo.source.${source}`)}
+          isDisabled={isBusy}
+          onPress={() => addPhotos(source)}
+          style={!isTextLarge && styles.rowButton}
         />
       ))}
-    </>
+    </View>
   );
+}
+
+export function DeniedSourceBanners({ sources }: { sources: PhotoSource[] }): ReactElement[] {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  return sources.map((source) => (
+    <Banner
+      key={source}
+      icon={`${SOURCE_ICONS[source]}-off-outline`}
+      title={t(`photo.denied.${source}`)}
+      message={t("photo.denied.message")}
+      action={{ label: t("common.openSettings"), onPress: () => links.openSystemSettings() }}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

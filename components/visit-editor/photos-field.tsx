@@ -10,7 +10,7 @@ import { FieldError } from "@/components/ui/field-error";
 import { Section } from "@/components/ui/section";
 import { EditablePhoto } from "@/components/visit-editor/editable-photo";
 import { ImportStatus } from "@/components/visit-editor/import-status";
-import { PhotoSources } from "@/components/visit-editor/photo-sources";
+import { DeniedSourceBanners, PhotoSourceButtons } from "@/components/visit-editor/photo-sources";
 import { SPACING } from "@/constants/theme";
 import { useLanguage } from "@/hooks/use-language";
 import type { VisitEditor } from "@/hooks/visit-editor/use-visit-editor";
@@ -24,7 +24,7 @@ export function PhotosField({ editor }: { editor: VisitEditor }): ReactElement {
   const { control, photoEditing, photoImport, dateSuggestion } = editor;
   const { error } = useVisitField(control, "photos");
   const { photos } = photoEditing;
-  const isFull = photos.length >= MAX_PHOTO_COUNT;
+  const isAtLimit = photos.length >= MAX_PHOTO_COUNT;
   const onlyPhoto = photos.length === 1 ? photos[0] : undefined;
 
   return (
@@ -39,8 +39,8 @@ export function PhotosField({ editor }: { editor: VisitEditor }): ReactElement {
             title={t("visit.photoDate.title", {
               date: formatCalendarDate(dateSuggestion.date, "medium", language),
             })}
-            action={{ label: t("visit.photoDate.accept"), onPress: dateSuggestion.accept }}
-            onDismiss={dateSuggestion.dismiss}
+            action={{ label: t("visit.photoDate.accept"), onPress: dateSuggestion.acceptDate }}
+            onDismiss={dateSuggestion.dismissDate}
           />
         )}
         <ImportStatus photoImport={photoImport} />
@@ -62,12 +62,13 @@ export function PhotosField({ editor }: { editor: VisitEditor }): ReactElement {
             )}
           </PhotoGrid>
         )}
-        {!isFull && <PhotoSources photoImport={photoImport} />}
+        {!isAtLimit && <PhotoSourceButtons photoImport={photoImport} />}
         {photos.length > 0 && (
           <AppText variant="caption" color="textSecondary" style={styles.hint}>
-            {t(isFull ? "photo.import.limitReached" : "photo.editorHint")}
+            {t(isAtLimit ? "photo.import.limitReached" : "photo.editorHint")}
           </AppText>
         )}
+        {!isAtLimit && <DeniedSourceBanners sources={photoImport.deniedSources} />}
       </View>
     </Section>
   );

@@ -50,7 +50,7 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
             onPress={() => selectRating(rating)}
             style={styles.star}
           >
-            <Star isFilled={rating <= value} size={32} />
+            <Star isFilled={rating <= value} size={30} />
           </Touchable>
         ))}
       </View>
@@ -60,7 +60,7 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  // The targets are wider than their glyphs; these margins keep one line at a width of 320.
-  stars: { flexDirection: "row", marginLeft: -SPACING.xs, marginRight: -SPACING.sm },
+  // The targets are wider than their glyphs; this margin keeps one line at a width of 320.
+  stars: { flexDirection: "row", marginRight: -SPACING.md },
   star: { alignItems: "center", justifyContent: "center" },
 });

@@ -27,6 +27,7 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
   const hasRestoredChanges = session.status === "restored" && hasChanges(session.draft);
   const editor = useVisitEditor(session, revealError);
   const { control, photoEditing } = editor;
+  const isWriting = editor.isSaving || editor.photoImport.progress !== null;
 
   return (
     <Screen>
@@ -34,8 +35,8 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
         <Button
           isCompact
           label={t("common.save")}
-          isDisabled={editor.isSaving || editor.photoImport.progress !== null}
-          onPress={editor.save}
+          isDisabled={isWriting}
+          onPress={editor.saveVisit}
         />
       </StackHeader>
       <ScrollContent ref={scrollRef}>
@@ -64,7 +65,7 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
           <NotesField control={control} />
         </View>
         <PhotosField editor={editor} />
-        {!isNew && <DeleteVisitButton onPress={editor.deleteVisit} />}
+        {!isNew && <DeleteVisitButton isDisabled={isWriting} onPress={editor.deleteVisit} />}
       </ScrollContent>
       {photoEditing.photoBeingCropped && (
         <CropModal photo={photoEditing.photoBeingCropped} onFinish={photoEditing.finishCrop} />

@@ -29,7 +29,7 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
   const coverPhoto = selectCoverPhoto(visit.photos);
 
   function openEditor(): void {
-    router.push({ pathname: "/visit-editor", params: { visitId: visit.id } });
+    router.navigate({ pathname: "/visit-editor", params: { visitId: visit.id } });
   }
 
   return (
@@ -50,7 +50,7 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
         <CardGroup>
           {coverPhoto && <VisitCover visit={visit} photo={coverPhoto} />}
           <Touchable
-            onPress={() => router.push({ pathname: "/shrine/[id]", params: { id: shrine.id } })}
+            onPress={() => router.navigate({ pathname: "/shrine/[id]", params: { id: shrine.id } })}
           >
             <ShrineCaption
               shrine={shrine}

@@ -89,6 +89,11 @@ defineScene("editor-save-failed", async (app, capture) => {
   await capture("editor-recent-date");
   await app.page.getByRole("button", { name: /2017/ }).click();
   await getStar(app, 5).click();
+  await app
+    .getField("visit.field.notes")
+    .fill(NOTES[app.language].padEnd(2014, NOTES[app.language]));
+  await capture("editor-long-notes", app.page.getByRole("alert"));
+  await app.getField("visit.field.notes").clear();
   await app.setSwitches({ databaseFault: "error" });
   await app.getButton("common.save").click();
   await app.getText("visit.editor.saveFailed.title").waitFor();

@@ -20,7 +20,7 @@ type PhotoCrop = {
   dispatch: Dispatch<CropAction>;
   isApplying: boolean;
   failureCause: PhotoFileErrorCause | null;
-  apply(): void;
+  applyCrop(): void;
 };
 
 /** `onFinish` gets the new photo, or null when the crop leaves `photo` as it is. */
@@ -49,6 +49,6 @@ export function usePhotoCrop(photo: Photo, onFinish: (cropped: Photo | null) => 
     dispatch,
     isApplying: cropping.isPending,
     failureCause: cropping.error && getPhotoErrorCause(cropping.error),
-    apply: cropping.mutate,
+    applyCrop: cropping.mutate,
   };
 }

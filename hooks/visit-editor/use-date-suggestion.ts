@@ -6,7 +6,7 @@ import { convertToCalendarDate } from "@/model/calendar-date";
 import { findSuggestedDate, listPhotoDates } from "@/model/photo-date";
 import type { CalendarDate, Photo, VisitContent } from "@/model/visit";
 
-export type DateSuggestion = { date: CalendarDate; accept(): void; dismiss(): void };
+export type DateSuggestion = { date: CalendarDate; acceptDate(): void; dismissDate(): void };
 
 /** Offers the date of a newly added photo, once, when it differs from the visit's. */
 export function useDateSuggestion(
@@ -20,13 +20,13 @@ export function useDateSuggestion(
   const date = findSuggestedDate(photos, [visitDate, ...answeredDates], today);
   if (!date) return null;
 
-  const dismiss = (): void => setAnsweredDates([...answeredDates, ...listPhotoDates(photos)]);
+  const dismissDate = (): void => setAnsweredDates([...answeredDates, ...listPhotoDates(photos)]);
   return {
     date,
-    accept() {
+    acceptDate() {
       form.setValue("visitDate", date, { shouldValidate: true });
-      dismiss();
+      dismissDate();
     },
-    dismiss,
+    dismissDate,
   };
 }

@@ -7,8 +7,8 @@ import { movePhoto, setTag } from "@/model/visit-draft";
 export type PhotoEditing = {
   photos: Photo[];
   photoBeingCropped: Photo | null;
-  move(photo: Photo, targetIndex: number): void;
-  remove(photo: Photo): void;
+  movePhoto(photo: Photo, targetIndex: number): void;
+  removePhoto(photo: Photo): void;
   toggleGoshuin(photo: Photo): void;
   startCrop(photo: Photo): void;
   /** Replaces the photo being cropped, or keeps it when `croppedPhoto` is null. */
@@ -31,8 +31,9 @@ export function usePhotoEditing(form: UseFormReturn<VisitContent>): PhotoEditing
   return {
     photos,
     photoBeingCropped,
-    move: (photo, targetIndex) => updatePhotos((current) => movePhoto(current, photo, targetIndex)),
-    remove: (photo) => updatePhotos((current) => current.filter(({ id }) => id !== photo.id)),
+    movePhoto: (photo, targetIndex) =>
+      updatePhotos((current) => movePhoto(current, photo, targetIndex)),
+    removePhoto: (photo) => updatePhotos((current) => current.filter(({ id }) => id !== photo.id)),
     toggleGoshuin(photo) {
       const isGoshuin = !photo.isGoshuin;
       replacePhoto(photo, { ...photo, isGoshuin });

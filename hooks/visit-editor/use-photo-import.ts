@@ -2,22 +2,22 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 
+import { getPhotoErrorCause } from "@/hooks/photo/photo-error-cause";
 import { useRuntime } from "@/hooks/runtime/runtime-context";
 import type { DraftAutosave } from "@/hooks/visit-editor/use-draft-autosave";
 import {
   usePhotoPermissions,
   type PhotoPermissions,
 } from "@/hooks/visit-editor/use-photo-permissions";
-import { getPhotoErrorCause } from "@/hooks/photo/photo-error-cause";
 import { parseExifDateTime } from "@/model/photo-date";
 import { MAX_PHOTO_COUNT, type VisitContent } from "@/model/visit";
 import type { PhotoSource, PickedImage } from "@/platform/file-services";
 import { useServices } from "@/platform/services-context";
 import { createPhoto, releasePhotoFiles, type PhotoFileErrorCause } from "@/store/photo-files";
 
-export type ImportProgress = { doneCount: number; totalCount: number };
+type ImportProgress = { completedCount: number; totalCount: number };
 
-export type ImportFailure = { cause: PhotoFileErrorCause | "pickerFailed"; count: number };
+type ImportFailure = { cause: PhotoFileErrorCause | "pickerFailed"; count: number };
 
 export type PhotoImport = Omit<PhotoPermissions, "requestAccess"> & {
   isBusy: boolean;
@@ -52,9 +52,9 @@ export function usePhotoImport(
 
   async function importImages(images: PickedImage[]): Promise<void> {
     const causes: PhotoFileErrorCause[] = [];
-    for (const [doneCount, image] of images.entries()) {
+    for (const [completedCount, image] of images.entries()) {
       if (!isMounted.current) return;
-      setProgress({ doneCount, totalCount: images.length });
+      setProgress({ completedCount, totalCount: images.length });
       await importImage(image).catch((error: unknown) => causes.push(getPhotoErrorCause(error)));
     }
     if (causes.length === 0) return;

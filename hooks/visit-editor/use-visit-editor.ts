@@ -1,4 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { noop } from "es-toolkit";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useForm, useWatch, type Control } from "react-hook-form";
 
 import { useRuntime } from "@/hooks/runtime/runtime-context";
@@ -26,7 +28,7 @@ export type VisitEditor = {
   dateSuggestion: DateSuggestion | null;
   isSaving: boolean;
   hasSaveFailed: boolean;
-  save(): void;
+  saveVisit(): void;
   deleteVisit(): void;
 };
 
@@ -41,6 +43,7 @@ export function useVisitEditor(
   const form = useForm<VisitContent>({
     defaultValues: draft.content,
     resolver: zodResolver(createVisitSchema(draft.initialContent, getToday)),
+    mode: "onChange",
     shouldFocusError: false,
   });
   const isChanged = useWatch({
@@ -66,7 +69,10 @@ export function useVisitEditor(
   }
 
   const isFinished = saving.isSuccess || deletion.data === true;
-  useDiscardGuard((isChanged || photoImport.progress !== null) && !isFinished, discardDraft);
+  const isSaving = saving.isPending || isFinished;
+  useDiscardGuard((isChanged || photoImport.progress !== null) && !isSaving, discardDraft);
+  // A running save cannot be discarded. It closes the editor itself, or reports its failure there.
+  usePreventRemove(saving.isPending, noop);
   useGoBackWhen(isFinished);
 
   return {
@@ -74,9 +80,9 @@ export function useVisitEditor(
     photoImport,
     photoEditing,
     dateSuggestion,
-    isSaving: saving.isPending || isFinished,
+    isSaving,
     hasSaveFailed: saving.isError,
-    save: form.handleSubmit(
+    saveVisit: form.handleSubmit(
       (content) => saving.mutate(content),
       (errors) => revealError(FIELDS_ABOVE_NOTES.find((name) => errors[name]) ?? "notes"),
     ),

@@ -17,7 +17,7 @@ test("one tap reuses the date of the visit entered just before", async () => {
   const app = await renderNewVisit({ seed });
   await selectRating(4);
 
-  await pressButton("Same as last entry: 23 Nov 2017");
+  await pressButton("Use 23 Nov 2017 again");
 
   expect((await saveEditor(app)).visitDate).toBe("2017-11-23");
 });
@@ -31,7 +31,7 @@ test("the date of a visit entered two hours ago is not offered", async () => {
       }),
   });
 
-  expect(screen.queryByRole("button", { name: /^Same as last entry/ })).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Use .* again$/ })).not.toBeOnTheScreen();
 });
 
 test("a past date is also shown by era", async () => {

@@ -37,7 +37,7 @@ test("an unsaved editor reopens with its photo after the app is killed", async (
 
   await app.relaunch();
 
-  expect(await screen.findByText("Your unsaved changes are back")).toBeOnTheScreen();
+  expect(await screen.findByText("Unsaved changes restored")).toBeOnTheScreen();
   expect(await saveEditor(app)).toMatchObject({ rating: 3, notes: "Unsaved", photos: [{}] });
   await waitForFileCount(app, 2);
 });
@@ -76,7 +76,7 @@ test("saving deletes the draft", async () => {
 test("discarding a restored editor deletes the draft", async () => {
   const app = await renderDraft();
   await app.relaunch();
-  await screen.findByText("Your unsaved changes are back");
+  await screen.findByText("Unsaved changes restored");
 
   await pressButton("Close");
   await answerDialog("Discard");
