@@ -13,6 +13,7 @@ import { SPACING, type ColorName } from "@/constants/theme";
 import type { BackupSummary } from "@/hooks/account/backup-summary";
 import { useBackup } from "@/hooks/account/use-backup";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 
 const ICONS: Record<BackupSummary["kind"], { name: IconName; color: ColorName }> = {
   off: { name: "cloud-off-outline", color: "textSecondary" },
@@ -25,11 +26,12 @@ const ICONS: Record<BackupSummary["kind"], { name: IconName; color: ColorName }>
 
 function StatusRow({ summary }: { summary: BackupSummary }): ReactElement {
   const { kind, title, detail, fraction } = summary;
+  const isTextLarge = useIsTextLarge();
   const isResult = kind === "done" || kind === "waiting" || kind === "problem";
   useAnnouncement(useIsFocused() && isResult ? title : null);
   return (
     <View style={styles.status}>
-      <Icon {...ICONS[kind]} size={24} />
+      {!isTextLarge && <Icon {...ICONS[kind]} size={24} />}
       <View style={styles.texts}>
         <AppText variant="headline">{title}</AppText>
         {fraction !== undefined && <ProgressBar label={title} fraction={fraction} />}
@@ -70,7 +72,7 @@ export function BackupSection(): ReactElement {
           <ListRow
             icon="login"
             label={t("signIn.action")}
-            onPress={() => router.push("/sign-in")}
+            onPress={() => router.navigate("/sign-in")}
           />
         )}
       </CardGroup>

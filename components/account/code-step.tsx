@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
@@ -9,20 +10,21 @@ import { StepHeading } from "@/components/ui/step-heading";
 import { TextField } from "@/components/ui/text-field";
 import { SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useCountdown } from "@/hooks/account/use-countdown";
-import type { SignIn } from "@/hooks/account/use-sign-in";
-import { isValidCode, normalizeCode, normalizeEmail } from "@/model/credentials";
+import type { CodeRequest, SignIn } from "@/hooks/account/use-sign-in";
+import { isValidCode, normalizeCode } from "@/model/credentials";
 
-type CodeStepProps = { signIn: SignIn; resendAt: number };
+type CodeStepProps = { signIn: SignIn; request: CodeRequest };
 
-export function CodeStep({ signIn, resendAt }: CodeStepProps): ReactElement {
+export function CodeStep({ signIn, request: { email, resendAt } }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState("");
   const seconds = useCountdown(resendAt);
 
   function changeCode(text: string): void {
     setCode(text);
+    signIn.clearError();
     // A complete code is sent at once, whether typed, pasted or filled in by the system.
-    if (isValidCode(normalizeCode(text))) signIn.verifyCode(text);
+    if (isValidCode(normalizeCode(text))) signIn.verifyCode(email, text);
   }
 
   return (
@@ -30,7 +32,7 @@ export function CodeStep({ signIn, resendAt }: CodeStepProps): ReactElement {
       <StepHeading
         icon="email-outline"
         title={t("signIn.code.title")}
-        message={t("signIn.code.message", { email: normalizeEmail(signIn.email) })}
+        message={t("signIn.code.message", { email })}
       />
       <TextField
         autoFocus
@@ -44,22 +46,31 @@ export function CodeStep({ signIn, resendAt }: CodeStepProps): ReactElement {
       <Button
         label={t("signIn.action")}
         isBusy={signIn.isVerifying}
-        onPress={() => signIn.verifyCode(code)}
+        onPress={() => signIn.verifyCode(email, code)}
       />
       <CardGroup>
         <ListRow
           icon="email-sync-outline"
           label={seconds > 0 ? t("signIn.code.resendIn", { seconds }) : t("signIn.code.resend")}
           isDisabled={seconds > 0 || signIn.isSending}
-          onPress={signIn.sendCode}
+          onPress={() => signIn.sendCode(email)}
         />
-        <ListRow icon="at" label={t("signIn.code.changeEmail")} onPress={signIn.changeEmail} />
+        <ListRow
+          icon="at"
+          label={t("signIn.code.changeEmail")}
+          isDisabled={signIn.isSending || signIn.isVerifying}
+          onPress={signIn.changeEmail}
+        />
       </CardGroup>
+      <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        {t("signIn.code.hint")}
+      </AppText>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACING.xs },
   code: {
     fontSize: TYPOGRAPHY.largeTitle.fontSize,
     letterSpacing: SPACING.sm,

@@ -8,7 +8,15 @@ import type { SignIn } from "@/hooks/account/use-sign-in";
 
 export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
   const { t } = useTranslation();
-  const [initialEmail] = useState(signIn.email);
+  const [initialEmail] = useState(signIn.lastEmail);
+  const [emailText, setEmailText] = useState(initialEmail);
+  const sendCode = (): void => signIn.sendCode(emailText);
+
+  function changeEmailText(text: string): void {
+    setEmailText(text);
+    signIn.clearError();
+  }
+
   return (
     <>
       <StepHeading
@@ -27,14 +35,10 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
         autoCorrect={false}
         enterKeyHint="send"
         error={signIn.errorMessage}
-        onChangeText={signIn.setEmail}
-        onSubmitEditing={signIn.sendCode}
+        onChangeText={changeEmailText}
+        onSubmitEditing={sendCode}
       />
-      <Button
-        label={t("signIn.email.submit")}
-        isBusy={signIn.isSending}
-        onPress={signIn.sendCode}
-      />
+      <Button label={t("signIn.email.submit")} isBusy={signIn.isSending} onPress={sendCode} />
     </>
   );
 }

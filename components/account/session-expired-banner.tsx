@@ -20,7 +20,7 @@ export function SessionExpiredBanner(): ReactElement | null {
         isError
         icon="cloud-alert"
         title={t("backup.sessionExpired.title")}
-        action={{ label: t("signIn.action"), onPress: () => router.push("/sign-in") }}
+        action={{ label: t("signIn.action"), onPress: () => router.navigate("/sign-in") }}
       />
     </View>
   );

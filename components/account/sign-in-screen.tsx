@@ -10,16 +10,16 @@ import { useSignIn } from "@/hooks/account/use-sign-in";
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { resendAt } = signIn;
+  const { codeRequest } = signIn;
   return (
     <Screen>
       <StackHeader isModal title={t("signIn.action")} />
       <ScrollContent>
-        {resendAt === null ? (
+        {codeRequest === null ? (
           <EmailStep signIn={signIn} />
         ) : (
           // The key empties the field and restarts the countdown for each new code.
-          <CodeStep key={resendAt} signIn={signIn} resendAt={resendAt} />
+          <CodeStep key={codeRequest.resendAt} signIn={signIn} request={codeRequest} />
         )}
       </ScrollContent>
     </Screen>

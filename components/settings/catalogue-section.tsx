@@ -18,13 +18,12 @@ export function CatalogueSection(): ReactElement {
   const catalogue = useCatalogueSettings();
   useAnnouncement(catalogue.outcome);
   return (
-    <Section title={t("settings.catalogue")}>
+    <Section title={t("settings.catalogue")} detail={catalogue.version}>
       <CardGroup>
         <View>
           <ListRow
             icon="update"
             label={t("settings.checkForUpdate")}
-            value={catalogue.version}
             description={catalogue.description}
             isDisabled={catalogue.isBusy}
             onPress={catalogue.checkForUpdate}
@@ -39,7 +38,7 @@ export function CatalogueSection(): ReactElement {
         <ListRow
           icon="information-outline"
           label={t("sources.title")}
-          onPress={() => router.push("/data-sources")}
+          onPress={() => router.navigate("/data-sources")}
         />
       </CardGroup>
     </Section>

@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               icon="hands-pray"
               label={t("guide.title")}
-              onPress={() => router.push("/guide")}
+              onPress={() => router.navigate("/guide")}
             />
           </CardGroup>
         </Section>
@@ -40,12 +40,12 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               icon="export-variant"
               label={t("settings.exportImport")}
-              onPress={() => router.push("/export-import")}
+              onPress={() => router.navigate("/export-import")}
             />
             <ListRow
               icon="shield-check-outline"
               label={t("privacy.title")}
-              onPress={() => router.push("/privacy")}
+              onPress={() => router.navigate("/privacy")}
             />
           </CardGroup>
         </Section>

@@ -19,7 +19,7 @@ export function hasActiveSession({ state }: BackupStatus): boolean {
 
 function describeLastBackup(t: TFunction, instant: number, language: Language): string {
   const time = isToday(instant)
-    ? t("backup.today", { time: format(instant, "H:mm") })
+    ? t("backup.today", { time: format(instant, "HH:mm") })
     : formatCalendarDate(convertToCalendarDate(instant), "medium", language);
   return t("backup.lastBackup", { time });
 }

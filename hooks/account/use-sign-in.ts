@@ -14,16 +14,20 @@ import { AccountError } from "@/sync/account-error";
 
 const RESEND_DELAY_MS = 30_000;
 
+/** The address that the latest code went to, and when another code may be requested. */
+export type CodeRequest = { email: string; resendAt: number };
+
 export type SignIn = {
-  email: string;
-  /** Null on the email step. On the code step, when a new code may be requested. */
-  resendAt: number | null;
+  /** Prefills the email step. */
+  lastEmail: string;
+  /** Null on the email step. */
+  codeRequest: CodeRequest | null;
   isSending: boolean;
   isVerifying: boolean;
   errorMessage: string | undefined;
-  setEmail(email: string): void;
-  sendCode(): void;
-  verifyCode(code: string): void;
+  sendCode(emailText: string): void;
+  verifyCode(email: string, codeText: string): void;
+  clearError(): void;
   changeEmail(): void;
 };
 
@@ -41,17 +45,17 @@ export function useSignIn(): SignIn {
   const goBack = useGoBack();
   const { dialogs } = useServices();
   const { syncEngine } = useRuntime();
-  const [email, setEmail] = useState(() => syncEngine.statusStore.getState().email ?? "");
-  const [resendAt, setResendAt] = useState<number | null>(null);
+  const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const clearError = (): void => setErrorMessage(undefined);
   const errorHandlers = {
-    onMutate: () => setErrorMessage(undefined),
+    onMutate: clearError,
     onError: (error: Error) => setErrorMessage(describeError(t, error)),
   };
 
   const chooseLocalData: ChooseLocalData = async ({ previousEmail, counts }) => {
     const choice = await dialogs.showDialog({
-      title: t("signIn.otherData.title", { email: normalizeEmail(email) }),
+      title: t("signIn.otherData.title", { email: codeRequest?.email }),
       message: t("signIn.otherData.message", { previousEmail, counts: describeCounts(t, counts) }),
       cancelLabel: t("common.cancel"),
       actions: [
@@ -63,34 +67,37 @@ export function useSignIn(): SignIn {
   };
 
   const sending = useMutation({
-    mutationFn: () => syncEngine.requestCode(email, language),
-    onSuccess: () => setResendAt(Date.now() + RESEND_DELAY_MS),
+    mutationFn: (email: string) => syncEngine.requestCode(email, language),
+    onSuccess: (_result, email) =>
+      setCodeRequest({ email, resendAt: Date.now() + RESEND_DELAY_MS }),
     ...errorHandlers,
   });
   const verification = useMutation({
-    mutationFn: (code: string) => syncEngine.verifyCode(email, code, chooseLocalData),
+    mutationFn: ({ email, code }: { email: string; code: string }) =>
+      syncEngine.verifyCode(email, code, chooseLocalData),
     ...errorHandlers,
   });
 
   return {
-    email,
-    resendAt,
+    lastEmail: sending.variables ?? syncEngine.statusStore.getState().email ?? "",
+    codeRequest,
     isSending: sending.isPending,
     isVerifying: verification.isPending,
     errorMessage,
-    setEmail,
-    sendCode() {
-      if (!sending.isPending) sending.mutate();
+    sendCode(emailText) {
+      if (!sending.isPending) sending.mutate(normalizeEmail(emailText));
     },
-    verifyCode(code) {
+    verifyCode(email, codeText) {
       if (verification.isPending) return;
-      if (!isValidCode(normalizeCode(code))) setErrorMessage(t("signIn.error.incompleteCode"));
+      const code = normalizeCode(codeText);
+      if (!isValidCode(code)) setErrorMessage(t("signIn.error.incompleteCode"));
       // A callback given here does not run if the user has closed the screen meanwhile.
-      else verification.mutate(code, { onSuccess: goBack });
+      else verification.mutate({ email, code }, { onSuccess: goBack });
     },
+    clearError,
     changeEmail() {
-      setErrorMessage(undefined);
-      setResendAt(null);
+      clearError();
+      setCodeRequest(null);
     },
   };
 }

@@ -73,6 +73,39 @@ describe("signing in", () => {
     expect(await screen.findByText(/^Enter an email address like/)).toBeOnTheScreen();
   });
 
+  test("verifies the address that the code went to, though the field changed meanwhile", async () => {
+    let releaseRequest = () => {};
+    const release = new Promise<undefined>(
+      (resolve) => (releaseRequest = () => resolve(undefined)),
+    );
+    server.setFaultSelector(() => release);
+    await requestCode(EMAIL);
+    fireEvent.changeText(screen.getByLabelText("Email address"), `${EMAIL}m`);
+    releaseRequest();
+    await screen.findByLabelText("Six-digit code");
+
+    await typeCode(await server.waitForCode(EMAIL));
+
+    expect(await screen.findByRole("button", { name: /Sign out/ })).toBeOnTheScreen();
+  });
+
+  test("clears an error once the field is edited", async () => {
+    await requestCode("first.example.com");
+    await screen.findByRole("alert");
+
+    fireEvent.changeText(screen.getByLabelText("Email address"), EMAIL);
+
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+  });
+
+  test("offers the address for correction after Use another address", async () => {
+    await requestCode(EMAIL);
+
+    await pressButton("Use another address");
+
+    expect(screen.getByLabelText("Email address")).toHaveDisplayValue(EMAIL);
+  });
+
   test("says when the code is wrong", async () => {
     await requestCode(EMAIL);
 
@@ -92,7 +125,7 @@ describe("signing in", () => {
   test("counts down before a new code can be sent", async () => {
     await requestCode(EMAIL);
 
-    expect(await screen.findByRole("button", { name: /New code in \d+ s/ })).toBeDisabled();
+    expect(await screen.findByRole("button", { name: /Resend in \d+\ss/ })).toBeDisabled();
   });
 
   test("to another account asks before uploading the phone's data", async () => {
@@ -120,7 +153,7 @@ describe("signing out", () => {
   test("says how many items are not backed up", async () => {
     failRequests("PUT /visits", 500);
     await signIn();
-    await screen.findByText(/^The server isn’t answering/);
+    await screen.findByText(/^Can’t reach the server/);
 
     await pressButton(/Sign out/);
 

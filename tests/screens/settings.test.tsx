@@ -126,7 +126,7 @@ test("the privacy page opens offline and states how long deleted photos are kept
 test("the data sources page credits OpenStreetMap", async () => {
   const app = await renderSettings({ catalogue: SMALL_CATALOGUE });
 
-  await pressButton("Data sources and licences");
+  await pressButton("Data sources");
   await pressButton(/^OpenStreetMap/);
 
   expect(app.getHandoffs().openedUrls).toEqual(["https://www.openstreetmap.org/copyright"]);
