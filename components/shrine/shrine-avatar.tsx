@@ -5,15 +5,15 @@ import { ToriiIcon } from "@/components/ui/torii-icon";
 import { RADIUS } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 
-type ShrineAvatarProps = { isVisited: boolean; size?: number };
+const AVATAR_SIZE = 44;
 
-export function ShrineAvatar({ isVisited, size = 44 }: ShrineAvatarProps): ReactElement {
+export function ShrineAvatar({ isVisited }: { isVisited: boolean }): ReactElement {
   const colors = useColors();
   const backgroundColor = isVisited ? colors.accent : colors.fill;
   return (
-    <View style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.avatar, { backgroundColor }]}>
       <ToriiIcon
-        size={size * (isVisited ? 0.6 : 0.52)}
+        size={AVATAR_SIZE * (isVisited ? 0.6 : 0.52)}
         color={isVisited ? "onAccent" : "textSecondary"}
       />
     </View>
@@ -21,5 +21,11 @@ export function ShrineAvatar({ isVisited, size = 44 }: ShrineAvatarProps): React
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.thumbnail },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.thumbnail,
+  },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { useShrineLabels } from "@/hooks/shrine/use-shrine-labels";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import type { ShrineIdentity } from "@/model/shrine";
 
 type ShrineNameProps = {
@@ -15,6 +16,7 @@ type ShrineNameProps = {
 export function ShrineName({ shrine, detail }: ShrineNameProps): ReactElement {
   const labels = useShrineLabels(shrine);
   const trailingText = detail ?? labels.area;
+  const separator = useIsTextLarge() ? "\n" : " · ";
   return (
     <View style={styles.lines}>
       <AppText variant="headline" isMincho={labels.isTitleJapanese} numberOfLines={3}>
@@ -26,7 +28,7 @@ export function ShrineName({ shrine, detail }: ShrineNameProps): ReactElement {
             {labels.japaneseName}
           </AppText>
         )}
-        {labels.japaneseName && trailingText ? " · " : ""}
+        {labels.japaneseName && trailingText ? separator : ""}
         {trailingText}
       </AppText>
     </View>

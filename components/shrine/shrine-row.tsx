@@ -35,10 +35,14 @@ export function ShrineRow({
   onPress,
 }: ShrineRowProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const isStacked = useIsTextLarge(MIN_DENSE_ROW_WIDTH) || accessory !== undefined;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {avatar ?? <ShrineAvatar isVisited={shrine.isVisited} />}
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.row, isTextLarge && styles.rowWithoutAvatar]}
+    >
+      {!isTextLarge && (avatar ?? <ShrineAvatar isVisited={shrine.isVisited} />)}
       <View style={[styles.body, isStacked && styles.stackedBody]}>
         <View style={[styles.names, !isStacked && styles.growing]}>
           <ShrineName shrine={shrine} />
@@ -72,6 +76,7 @@ export function ShrineRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
+  rowWithoutAvatar: { paddingLeft: SPACING.lg },
   body: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   stackedBody: { flexDirection: "column", alignItems: "stretch", gap: SPACING.xs },
   names: { alignItems: "flex-start", gap: 2 },

@@ -26,6 +26,9 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
+      // Both avoid a last line of one word or kana. "balanced" also narrows a running paragraph.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={variant === "body" ? "highQuality" : "balanced"}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, isMincho && styles.mincho, style]}
     />

@@ -5,8 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { RADIUS, SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useColors } from "@/hooks/use-theme";
 
 type BannerProps = {
@@ -29,17 +30,22 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(title);
   return (
     <View
       role="alert"
-      style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.separator }]}
+      style={[
+        styles.banner,
+        action && styles.bannerWithAction,
+        { backgroundColor: colors.card, borderColor: colors.separator },
+      ]}
     >
-      <View style={styles.icon}>
-        <Icon name={icon} size={20} color={isError ? "error" : "textSecondary"} />
-      </View>
-      <View style={[styles.texts, !action && styles.textsWithoutAction]}>
-        <AppText variant="label">{title}</AppText>
+      {!isTextLarge && <Icon name={icon} size={20} color={isError ? "error" : "textSecondary"} />}
+      <View style={styles.texts}>
+        <AppText variant="label" style={onDismiss && styles.dismissibleTitle}>
+          {title}
+        </AppText>
         {message && (
           <AppText variant="caption" color="textSecondary">
             {message}
@@ -66,13 +72,22 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",
     alignItems: "flex-start",
+    gap: SPACING.md,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.md,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.card,
   },
-  icon: { height: MIN_TOUCH_SIZE, justifyContent: "center" },
-  texts: { flex: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
-  textsWithoutAction: { paddingBottom: SPACING.md },
+  bannerWithAction: { paddingBottom: 0 },
+  texts: { flex: 1 },
+  dismissibleTitle: { paddingRight: SPACING.xl },
   action: { alignSelf: "flex-start", justifyContent: "center", paddingVertical: SPACING.md },
-  dismissButton: { alignItems: "center", justifyContent: "center" },
+  dismissButton: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -47,7 +47,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   );
 }
 
-function Separator(): ReactElement {
+export function Separator(): ReactElement {
   const colors = useColors();
   return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: colors.separator }} />;
 }

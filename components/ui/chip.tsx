@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type PressableProps } from "react-native";
+import { ScrollView, StyleSheet, View, type PressableProps } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 
 type ChipLabelProps = {
@@ -12,7 +12,6 @@ type ChipLabelProps = {
   icon?: IconName;
   trailingIcon?: IconName;
   isSelected?: boolean;
-  isMincho?: boolean;
 };
 
 /** The look of a `Chip` without its press handling, for a static value or a menu's trigger. */
@@ -21,7 +20,6 @@ export function ChipLabel({
   icon,
   trailingIcon,
   isSelected = false,
-  isMincho = false,
 }: ChipLabelProps): ReactElement {
   const colors = useColors();
   const color = isSelected ? "accent" : "text";
@@ -31,12 +29,7 @@ export function ChipLabel({
         style={[styles.pill, { backgroundColor: isSelected ? colors.accentTint : colors.card }]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText
-          variant={isSelected ? "label" : "body"}
-          color={color}
-          isMincho={isMincho}
-          style={styles.label}
-        >
+        <AppText variant={isSelected ? "label" : "body"} color={color} style={styles.label}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -75,7 +68,24 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.group}>{children}</View>;
 }
 
+/** Lays chips out in one line, which scrolls from edge to edge of the screen. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  rowContent: { alignItems: "center", gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   group: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
   touchable: { maxWidth: "100%" },
   target: { maxWidth: "100%", minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
@@ -86,6 +96,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
   label: { flexShrink: 1 },

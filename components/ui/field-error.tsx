@@ -20,6 +20,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: "row", gap: SPACING.xs, paddingTop: SPACING.sm },
+  error: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingTop: SPACING.sm },
   message: { flex: 1 },
 });

@@ -10,11 +10,7 @@ type FloatingSurfaceProps = { style?: StyleProp<ViewStyle>; children: ReactNode 
 export function FloatingSurface({ style, children }: FloatingSurfaceProps): ReactElement {
   const colors = useColors();
   if (isLiquidGlassAvailable()) return <GlassView style={style}>{children}</GlassView>;
-  return (
-    <View
-      style={[{ backgroundColor: colors.card, boxShadow: `0 2px 12px ${colors.shadow}` }, style]}
-    >
-      {children}
-    </View>
-  );
+  // The ring marks the edge on a dark map, where the shadow does not show.
+  const boxShadow = `0 0 0 1px ${colors.separator}, 0 2px 12px ${colors.shadow}`;
+  return <View style={[{ backgroundColor: colors.card, boxShadow }, style]}>{children}</View>;
 }

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 
 type ListRowProps = {
   label: string;
@@ -29,9 +30,12 @@ export function ListRow({
   isDisabled = false,
   onPress,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon && <Icon name={icon} size={24} color={isDestructive ? "error" : "accent"} />}
+      {icon && !isTextLarge && (
+        <Icon name={icon} size={24} color={isDestructive ? "error" : "accent"} />
+      )}
       <View style={styles.texts}>
         <View style={styles.labelLine}>
           <AppText variant="row" color={isDestructive ? "error" : "text"} style={styles.shrinkable}>

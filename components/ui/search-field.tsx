@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { ActivityIndicator, StyleSheet, TextInput, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
@@ -13,6 +13,7 @@ type SearchFieldProps = {
   /** The field follows this only when it becomes empty: a controlled value breaks iOS's IME. */
   text: string;
   autoFocus?: boolean;
+  isBusy?: boolean;
   onChangeText(text: string): void;
 };
 
@@ -21,6 +22,7 @@ export function SearchField({
   placeholder,
   text,
   autoFocus,
+  isBusy = false,
   onChangeText,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +36,13 @@ export function SearchField({
 
   return (
     <View style={[styles.field, { backgroundColor: colors.card }]}>
-      <Icon name="magnify" color="textSecondary" />
+      <View style={styles.icon}>
+        {isBusy ? (
+          <ActivityIndicator aria-label={t("list.searching")} color={colors.textSecondary} />
+        ) : (
+          <Icon name="magnify" color="textSecondary" />
+        )}
+      </View>
       <TextInput
         ref={inputRef}
         role="searchbox"
@@ -73,6 +81,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
+  icon: { width: 22, alignItems: "center" },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, fontSize: TYPOGRAPHY.row.fontSize },
   clearButton: { alignItems: "center", justifyContent: "center" },
 });

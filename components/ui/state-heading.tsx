@@ -31,7 +31,7 @@ export function StateHeading(props: StateHeadingProps & { circleSize: number }):
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.text}>
         {title}
       </AppText>
-      <AppText color="textSecondary" style={styles.text}>
+      <AppText color="textSecondary" textBreakStrategy="balanced" style={styles.text}>
         {message}
       </AppText>
     </View>

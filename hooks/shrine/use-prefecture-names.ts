@@ -1,5 +1,5 @@
-import { useStoreQuery } from "@/hooks/use-store-query";
 import { useLanguage } from "@/hooks/use-language";
+import { useStoreQuery } from "@/hooks/use-store-query";
 import { selectName } from "@/model/language";
 import { listPrefectures } from "@/store/catalogue/catalogue-info";
 
