@@ -43,12 +43,14 @@ export function BookCaption({
         <AppText variant="headline" isMincho={isTitleJapanese} style={styles.text}>
           {title}
         </AppText>
-        <AppText variant="row" isMincho style={styles.text}>
-          {formatEraDate(visitDate)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.text}>
-          {formatCalendarDate(visitDate, "medium", language)}
-        </AppText>
+        <View style={styles.dates}>
+          <AppText isMincho>{formatEraDate(visitDate)}</AppText>
+          {language === "en" && (
+            <AppText variant="caption" color="textSecondary">
+              {formatCalendarDate(visitDate, "medium", language)}
+            </AppText>
+          )}
+        </View>
         <AppText variant="captionStrong" color="textSecondary" style={styles.text}>
           {t("goshuin.counter", { number: index + 1, total: totalCount })}
         </AppText>
@@ -72,5 +74,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   texts: { flex: 1, gap: SPACING.xs },
+  dates: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "center",
+    columnGap: SPACING.sm,
+  },
   text: { textAlign: "center" },
 });

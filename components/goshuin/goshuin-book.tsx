@@ -15,7 +15,7 @@ const MAX_PAGE_WIDTH_FRACTION = 0.7;
 const MIN_PAGE_WIDTH = 130;
 
 /** The caption and the space around the page, at the default text size. */
-const CAPTION_HEIGHT = 140;
+const CAPTION_HEIGHT = 124;
 
 /** A decoded photo takes about 12 MB, so only this many screens of pages are mounted. */
 const MOUNTED_SCREEN_COUNT = 5;

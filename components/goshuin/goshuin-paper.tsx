@@ -28,7 +28,7 @@ export function GoshuinPaper(props: GoshuinPaperProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => router.push(`/visit/${entry.visit.id}`)}
+      onPress={() => router.navigate(`/visit/${entry.visit.id}`)}
       style={{ width }}
     >
       <View

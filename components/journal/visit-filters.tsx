@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChipGroup, ChipLabel } from "@/components/ui/chip";
+import { ChipLabel, ChipRow } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/search-field";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useVisitYears } from "@/hooks/journal/use-visits-screen";
@@ -53,7 +53,7 @@ export function VisitFilters({ filter, onChange }: VisitFiltersProps): ReactElem
         text={filter.text}
         onChangeText={(text) => onChange({ ...filter, text })}
       />
-      <ChipGroup>
+      <ChipRow>
         <FilterMenu
           name="year"
           values={years}
@@ -68,7 +68,7 @@ export function VisitFilters({ filter, onChange }: VisitFiltersProps): ReactElem
           formatValue={(tag) => (tag ? t(`tag.${tag}`) : t("visits.filter.allTags"))}
           onSelect={(tag) => onChange({ ...filter, tag })}
         />
-      </ChipGroup>
+      </ChipRow>
     </View>
   );
 }

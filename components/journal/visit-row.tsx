@@ -69,7 +69,7 @@ export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps
   const isTextLarge = useIsTextLarge();
   const language = useLanguage();
   return (
-    <Touchable onPress={() => router.push(`/visit/${visit.id}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(`/visit/${visit.id}`)} style={styles.row}>
       <View style={styles.texts}>
         <ShrineName
           shrine={shrine}

@@ -94,11 +94,13 @@ export function VisitsScreen(): ReactElement {
       <TabHeader title={t("tab.visits")}>
         {state.hasVisitsQuery.data && state.view === "timeline" && <SearchButton state={state} />}
         {state.view === "goshuin" && <GoshuinLayoutButton state={state} />}
-        <IconButton
-          icon="plus"
-          label={t("visits.add")}
-          onPress={() => router.push("/shrine-picker")}
-        />
+        {!state.filter && (
+          <IconButton
+            icon="plus"
+            label={t("visits.add")}
+            onPress={() => router.navigate("/shrine-picker")}
+          />
+        )}
       </TabHeader>
       <SessionExpiredBanner />
       <QueryView query={state.hasVisitsQuery}>
@@ -108,6 +110,11 @@ export function VisitsScreen(): ReactElement {
           ) : (
             <EmptyState title={t("visits.empty.title")} message={t("visits.empty.message")}>
               <Button label={t("visits.empty.action")} onPress={() => router.navigate("/")} />
+              <Button
+                variant="secondary"
+                label={t("visits.empty.restore")}
+                onPress={() => router.navigate("/export-import")}
+              />
             </EmptyState>
           )
         }

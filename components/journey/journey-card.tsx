@@ -42,7 +42,7 @@ export function JourneyCard({ journey }: JourneyProps): ReactElement {
   const labels = useJourneyLabels(journey);
   const shrineNames = journey.firstEntries.map(({ shrine }) => selectShrineTitle(shrine, language));
   return (
-    <Touchable onPress={() => router.push(`/journey/${journey.startDate}`)}>
+    <Touchable onPress={() => router.navigate(`/journey/${journey.startDate}`)}>
       <CardSegment isFirst isLast>
         <PhotoCollage journey={journey} />
         <View style={styles.texts}>
@@ -50,7 +50,7 @@ export function JourneyCard({ journey }: JourneyProps): ReactElement {
             <AppText variant="headline" style={styles.title}>
               {labels.title}
             </AppText>
-            <Badge label={labels.extent} />
+            <Badge label={labels.totals} />
           </View>
           <AppText variant="caption">{labels.dates}</AppText>
           <AppText

@@ -19,7 +19,7 @@ function YearCard({ summary }: { summary: YearSummary }): ReactElement {
   const router = useRouter();
   const colors = useColors();
   return (
-    <Touchable onPress={() => router.push(`/year/${summary.year}`)}>
+    <Touchable onPress={() => router.navigate(`/year/${summary.year}`)}>
       <Card style={{ backgroundColor: colors.accentTint, gap: SPACING.xs }}>
         <YearFigures summary={summary} accessory={<Icon name="chevron-right" color="accent" />} />
       </Card>

@@ -29,7 +29,7 @@ function JourneyHeading({ journey }: JourneyProps): ReactElement {
         {labels.allPrefectures}
       </AppText>
       <AppText>{labels.dates}</AppText>
-      <AppText color="textSecondary">{labels.extent}</AppText>
+      <AppText color="textSecondary">{labels.totals}</AppText>
     </View>
   );
 }
@@ -76,10 +76,10 @@ type JourneyScreenProps = JourneyProps & { isMapExpanded: boolean };
 
 export function JourneyScreen({ journey, isMapExpanded }: JourneyScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { dates } = useJourneyLabels(journey);
+  const { title } = useJourneyLabels(journey);
   return (
     <Screen>
-      <StackHeader title={isMapExpanded ? dates : t("journey.title")} />
+      <StackHeader title={isMapExpanded ? title : t("journey.title")} />
       {isMapExpanded ? (
         <RangeMap hasRoute range={journey} />
       ) : (

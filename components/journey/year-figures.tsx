@@ -52,7 +52,7 @@ export function YearFigures({ summary, accessory }: YearFiguresProps): ReactElem
             <AppText variant="title" isMincho>
               {value.toLocaleString("en")}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={styles.caption}>
               {caption}
             </AppText>
           </View>
@@ -78,11 +78,13 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  caption: { flexShrink: 1 },
   halfWidth: { width: "47%" },
+  // The caption leads, because Japanese cannot read a figure and its caption as one phrase.
   fullWidth: {
     width: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
+    flexDirection: "row-reverse",
+    justifyContent: "space-between",
     alignItems: "baseline",
     columnGap: SPACING.md,
   },

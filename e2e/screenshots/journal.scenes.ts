@@ -3,9 +3,12 @@ import type { Seed } from "@/dev/demo/seed";
 
 import type { AppDriver } from "../support/app-driver";
 import { defineScene } from "../support/scene";
+import { LAYOUTS } from "../support/screenshot-options";
 import { LONG_NAMED_SHRINE } from "../support/visit-steps";
 
 const CUSTOM_SHRINE = { id: "custom-1", name: "裏山の祠", prefectureCode: 26, lat: 35, lng: 135.7 };
+
+const TWO_YEAR_SEED: Seed = { visits: DEMO_SEED.visits!.slice(0, 11) };
 
 const SPARSE_SEED: Seed = {
   customShrines: [CUSTOM_SHRINE],
@@ -40,9 +43,9 @@ defineScene("journey-offline", async (app, capture) => {
   await app.getText("map.offline.title").waitFor();
 });
 
-defineScene("year", async (app, capture) => {
+defineScene("goshuin-grid", async (app, capture) => {
   const { page } = app;
-  await app.open({ route: "/visits", seed: { visits: DEMO_SEED.visits!.slice(0, 11) } });
+  await app.open({ route: "/visits", seed: TWO_YEAR_SEED });
   await page.getByText("貴船神社").waitFor();
   await capture("visits");
 
@@ -51,6 +54,7 @@ defineScene("year", async (app, capture) => {
   await page.getByText("八坂神社").waitFor({ state: "hidden" });
   await capture("visits-search");
   await app.getButton("visits.filter.tag", { value: app.t("visits.filter.allTags") }).click();
+  await capture("visits-tag-menu");
   await app.getMenuItem("tag.festival").click();
   await app.getText("visits.noMatches.title").waitFor();
   await capture("visits-no-matches");
@@ -60,8 +64,11 @@ defineScene("year", async (app, capture) => {
   await app.getButton("goshuin.next").click();
   await capture("goshuin-book");
   await app.getButton("goshuin.layout.grid").click();
-  await capture("goshuin-grid");
+});
 
+defineScene("year", async (app, capture) => {
+  const { page } = app;
+  await app.open({ route: "/visits", seed: TWO_YEAR_SEED });
   await selectView(app, "journeys");
   const journeyCard = page.getByRole("button", { name: /Osaka, Nara|大阪府・奈良県/ });
   await page.getByRole("button", { name: /^2027/ }).waitFor();
@@ -69,6 +76,8 @@ defineScene("year", async (app, capture) => {
   await journeyCard.click();
   await app.getText("journey.photos").waitFor();
   await capture("journey");
+  // The camera fits the route once, so it has to fit the smallest layout.
+  await page.setViewportSize(LAYOUTS.small.viewport);
   await app.getButton("journey.openMap").click();
   await capture("journey-map");
   await app.getButton("common.back").click();

@@ -26,11 +26,13 @@ export function useGoshuinLabel(
 ): (entry: GoshuinEntry, index: number) => string {
   const { t } = useTranslation();
   const language = useLanguage();
-  return ({ shrine, visit }, index) =>
-    t("goshuin.page", {
+  return ({ shrine, visit, photo }, index) => {
+    const label = t("goshuin.page", {
       shrineName: selectShrineTitle(shrine, language),
       date: formatCalendarDate(visit.visitDate, "medium", language),
       number: index + 1,
       total: totalCount,
     });
+    return photo.hasLocalFile ? label : t("photo.notDownloadedLabel", { label });
+  };
 }

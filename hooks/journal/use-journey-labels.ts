@@ -13,7 +13,7 @@ type JourneyLabels = {
   allPrefectures: string;
   dates: string;
   /** The numbers of days and shrines. */
-  extent: string;
+  totals: string;
 };
 
 export function useJourneyLabels(journey: Journey): JourneyLabels {
@@ -24,12 +24,13 @@ export function useJourneyLabels(journey: Journey): JourneyLabels {
   const allNames = journey.prefectureCodes.map((code) => getPrefectureName(code));
   const names = allNames.slice(0, MAX_TITLE_NAME_COUNT).join(separator);
   const moreCount = allNames.length - MAX_TITLE_NAME_COUNT;
-  const count = countDays(journey);
-  const duration = count === 1 ? t("journey.dayTrip") : t("journey.dayCount", { count });
+  const dayCount = countDays(journey);
+  const duration =
+    dayCount === 1 ? t("journey.dayTrip") : t("journey.dayCount", { count: dayCount });
   return {
     title: moreCount > 0 ? t("journey.morePrefectures", { names, moreCount }) : names,
     allPrefectures: allNames.join(separator),
     dates: formatDateRange(journey, language),
-    extent: `${duration} · ${t("journey.shrineCount", { count: journey.shrineCount })}`,
+    totals: `${duration} · ${t("journey.shrineCount", { count: journey.shrineCount })}`,
   };
 }

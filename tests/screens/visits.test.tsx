@@ -50,6 +50,14 @@ test("a fresh install shows No visits yet, with a way to the map", async () => {
   expect(screen).toHavePathname("/");
 });
 
+test("a fresh install offers to restore from another phone", async () => {
+  await renderVisits({ seed: {} });
+
+  await pressButton("Restore my visits");
+
+  expect(screen).toHavePathname("/export-import");
+});
+
 test("plus, shrine, stars and Save put a first visit on the timeline", async () => {
   await renderVisits({ seed: {} });
 
