@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { RADIUS } from "@/constants/theme";
 import { useUserLocation } from "@/hooks/location/use-user-location";
 import { useMapProblem } from "@/hooks/map/use-map-problem";
+import { useColors } from "@/hooks/use-theme";
 import { MAIN_ISLANDS_BOUNDS, type Coordinates } from "@/model/geo";
 import { STREET_ZOOM, type MapCamera, type MapMarker, type MapViewport } from "@/model/map";
 
@@ -21,6 +22,7 @@ type PinMapProps = {
 
 /** A map that moves under a pin fixed at its centre. */
 export function PinMap({ initialPosition, markers, onViewportChange }: PinMapProps): ReactElement {
+  const colors = useColors();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const { position } = useUserLocation();
   const { problem, setLoadState } = useMapProblem();
@@ -30,7 +32,7 @@ export function PinMap({ initialPosition, markers, onViewportChange }: PinMapPro
       : { bounds: MAIN_ISLANDS_BOUNDS },
   );
   return (
-    <View style={[styles.frame, { height }]}>
+    <View style={[styles.frame, { height, borderColor: colors.separator }]}>
       <AppMap
         isInteractive
         camera={camera}
@@ -48,7 +50,7 @@ export function PinMap({ initialPosition, markers, onViewportChange }: PinMapPro
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.card, overflow: "hidden" },
+  frame: { borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.card, overflow: "hidden" },
   // The glyph's tip is a twelfth of its size above its bottom edge.
   pin: {
     position: "absolute",

@@ -1,33 +1,17 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { LocationBanner } from "@/components/map/location-banner";
 import { CatalogueProgress } from "@/components/shrine/catalogue-progress";
 import { VisitedFilterControl } from "@/components/shrine/visited-filter-control";
-import { Chip, ChipGroup, ChipLabel } from "@/components/ui/chip";
+import { Chip, ChipLabel, ChipRow } from "@/components/ui/chip";
 import { SPACING } from "@/constants/theme";
-import { useUserLocation } from "@/hooks/location/use-user-location";
 import type { ShrineListState } from "@/hooks/shrine-list/use-shrine-list";
 import { usePrefectureNames } from "@/hooks/shrine/use-prefecture-names";
 import type { ShrineSortOrder } from "@/model/shrine";
 import { useServices } from "@/platform/services-context";
 
 const SORT_ORDERS: ShrineSortOrder[] = ["distance", "name"];
-
-/** Offers the distance order until the user has answered the permission request. */
-function LocationOffer({ isSearching }: { isSearching: boolean }): ReactElement | null {
-  const location = useUserLocation();
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (isSearching || isDismissed || location.status !== "undetermined") return null;
-  return (
-    <LocationBanner
-      location={location}
-      onRequest={() => location.requestLocation()}
-      onDismiss={() => setIsDismissed(true)}
-    />
-  );
-}
 
 /** The List's filters and sort order. */
 export function ListControls({ list }: { list: ShrineListState }): ReactElement {
@@ -44,7 +28,7 @@ export function ListControls({ list }: { list: ShrineListState }): ReactElement 
         value={query.visitedFilter}
         onChange={(visitedFilter) => list.updateFilters({ visitedFilter })}
       />
-      <ChipGroup>
+      <ChipRow>
         <Menu
           accessibilityLabel={t("list.sort.label", { order: sortLabel })}
           items={SORT_ORDERS.map((sortOrder) => ({
@@ -73,9 +57,8 @@ export function ListControls({ list }: { list: ShrineListState }): ReactElement 
           isSelected={query.isSavedOnly}
           onPress={() => list.updateFilters({ isSavedOnly: !query.isSavedOnly })}
         />
-      </ChipGroup>
+      </ChipRow>
       <CatalogueProgress />
-      <LocationOffer isSearching={query.text !== ""} />
     </View>
   );
 }

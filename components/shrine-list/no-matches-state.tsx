@@ -1,7 +1,7 @@
-import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AddShrineButton } from "@/components/shrine-list/add-shrine-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { ShrineQuery } from "@/model/search/shrine-query";
@@ -10,23 +10,28 @@ type NoMatchesStateProps = { query: ShrineQuery; onClearFilters(): void };
 
 export function NoMatchesState({ query, onClearFilters }: NoMatchesStateProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const name = query.text.trim();
-  const isWishListEmpty = query.isSavedOnly && name === "";
+  const hasOtherFilter =
+    name !== "" || query.visitedFilter !== "all" || query.prefectureCode !== null;
+
+  if (query.isSavedOnly && !hasOtherFilter) {
+    return (
+      <EmptyState
+        icon="bookmark-outline"
+        title={t("list.empty.wishListTitle")}
+        message={t("list.empty.wishListMessage")}
+      >
+        <Button label={t("list.showAll")} onPress={onClearFilters} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
-      icon={isWishListEmpty ? "bookmark-outline" : undefined}
       title={t("list.empty.title")}
-      message={t(isWishListEmpty ? "list.empty.wishListMessage" : "list.empty.message")}
+      message={t(name === "" ? "list.empty.filterMessage" : "list.empty.message")}
     >
       <Button label={t("common.clearFilters")} onPress={onClearFilters} />
-      {name !== "" && (
-        <Button
-          variant="secondary"
-          label={t("customShrine.add")}
-          onPress={() => router.push({ pathname: "/custom-shrine-editor", params: { name } })}
-        />
-      )}
+      {name !== "" && <AddShrineButton variant="secondary" name={name} />}
     </EmptyState>
   );
 }

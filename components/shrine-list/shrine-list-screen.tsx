@@ -2,7 +2,9 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AddShrineButton } from "@/components/shrine-list/add-shrine-button";
 import { ListControls } from "@/components/shrine-list/list-controls";
+import { LocationOffer } from "@/components/shrine-list/location-offer";
 import { NoMatchesState } from "@/components/shrine-list/no-matches-state";
 import { ShrineResults } from "@/components/shrine-list/shrine-results";
 import { ShrineSearchField } from "@/components/shrine-list/shrine-search-field";
@@ -17,6 +19,7 @@ export function ShrineListScreen({ prefectureCode }: ShrineListScreenProps): Rea
   const { t } = useTranslation();
   const router = useRouter();
   const list = useShrineList(prefectureCode);
+  const name = list.query.text.trim();
   return (
     <Screen>
       <TabHeader title={t("list.title")}>
@@ -28,14 +31,21 @@ export function ShrineListScreen({ prefectureCode }: ShrineListScreenProps): Rea
       </TabHeader>
       <ShrineSearchField
         text={list.query.text}
+        search={list.search}
         onChangeText={(text) => list.updateFilters({ text })}
       />
       <ShrineResults
         query={list.query}
         search={list.search}
-        header={<ListControls list={list} />}
+        header={
+          <>
+            <ListControls list={list} />
+            <LocationOffer isSearching={name !== ""} />
+          </>
+        }
+        footer={name === "" ? undefined : <AddShrineButton variant="secondary" name={name} />}
         emptyState={<NoMatchesState query={list.query} onClearFilters={list.clearFilters} />}
-        onSelect={(shrineId) => router.push(`/shrine/${shrineId}`)}
+        onSelect={(shrineId) => router.navigate(`/shrine/${shrineId}`)}
       />
     </Screen>
   );

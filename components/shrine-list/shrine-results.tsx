@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { ShrineRow } from "@/components/shrine/shrine-row";
 import { CardSegment } from "@/components/ui/card";
@@ -9,20 +10,19 @@ import { QueryView } from "@/components/ui/query-view";
 import { useContentPadding } from "@/components/ui/screen";
 import { SectionHeading } from "@/components/ui/section";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
-import type { ShrineSearch } from "@/hooks/shrine-list/use-shrine-search";
-import type { SearchSection } from "@/model/search/search-sections";
-import type { ShrineQuery } from "@/model/search/shrine-query";
+import type { ResultSection, ShrineSearch } from "@/hooks/shrine-list/use-shrine-search";
+import type { SearchRow, ShrineQuery } from "@/model/search/shrine-query";
 
-type ResultItem = SearchSection["rows"][number] & {
+type ResultItem = SearchRow & {
   /** The section's kind on its first row, when the section needs a heading. */
-  headingKind: SearchSection["kind"] | null;
+  headingKind: ResultSection["kind"] | null;
   isFirst: boolean;
   isLast: boolean;
 };
 
-function flattenSections(sections: SearchSection[]): ResultItem[] {
+function flattenSections(sections: ResultSection[]): ResultItem[] {
   return sections.flatMap(({ kind, rows }, sectionIndex) => {
-    const hasHeading = kind !== "results" || sectionIndex > 0;
+    const hasHeading = sectionIndex > 0 || (kind !== "results" && kind !== "others");
     return rows.map((row, index) => ({
       ...row,
       headingKind: hasHeading && index === 0 ? kind : null,
@@ -37,12 +37,14 @@ type ShrineResultsProps = {
   search: ShrineSearch;
   /** Scrolls away with the rows. */
   header: ReactElement;
+  /** Follows the last row. */
+  footer?: ReactElement;
   emptyState: ReactNode;
   onSelect(shrineId: string): void;
 };
 
 export function ShrineResults(props: ShrineResultsProps): ReactElement {
-  const { query, search, header, emptyState, onSelect } = props;
+  const { query, search, header, footer, emptyState, onSelect } = props;
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<ResultItem>>(null);
@@ -53,46 +55,53 @@ export function ShrineResults(props: ShrineResultsProps): ReactElement {
   }, [query.text, query.prefectureCode]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.shrine.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={contentPadding}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <View style={styles.empty}>
-          <QueryView query={search}>{() => emptyState}</QueryView>
-        </View>
-      }
-      onEndReached={search.loadNextPage}
-      onEndReachedThreshold={2}
-      renderItem={({ item, index }) => (
-        <>
-          {item.headingKind && (
-            <View style={index > 0 && styles.laterHeading}>
-              <SectionHeading title={t(`list.section.${item.headingKind}`)} />
-            </View>
-          )}
-          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-            <ShrineRow
-              shrine={item.shrine}
-              origin={query.origin}
-              note={
-                item.matchedAlias ? t("list.matchedAlias", { alias: item.matchedAlias }) : undefined
-              }
-              onPress={() => onSelect(item.shrine.id)}
-            />
-          </CardSegment>
-        </>
-      )}
-    />
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.shrine.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={header}
+        ListFooterComponent={items.length > 0 ? footer : undefined}
+        ListFooterComponentStyle={styles.topGap}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <QueryView query={search}>{() => emptyState}</QueryView>
+          </View>
+        }
+        onEndReached={search.loadNextPage}
+        onEndReachedThreshold={2}
+        renderItem={({ item, index }) => (
+          <>
+            {item.headingKind && (
+              <View style={index > 0 && styles.topGap}>
+                <SectionHeading title={t(`list.section.${item.headingKind}`)} />
+              </View>
+            )}
+            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+              <ShrineRow
+                shrine={item.shrine}
+                origin={query.origin}
+                note={
+                  item.matchedAlias
+                    ? t("list.matchedAlias", { alias: item.matchedAlias })
+                    : undefined
+                }
+                onPress={() => onSelect(item.shrine.id)}
+              />
+            </CardSegment>
+          </>
+        )}
+      />
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   empty: { marginHorizontal: -SCREEN_MARGIN, paddingTop: SPACING.lg },
-  laterHeading: { paddingTop: SPACING.lg },
+  topGap: { paddingTop: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 
@@ -38,6 +38,7 @@ export function useCustomShrineEditor(defaults: CustomShrineDefaults): CustomShr
   const { store } = useRuntime();
   const router = useRouter();
   const goBack = useGoBack();
+  const { nextRoute } = useLocalSearchParams();
   const [id] = useState(() => defaults.id ?? createCustomShrineId(store));
   const [destinationId, setDestinationId] = useState<string | null>(null);
   const { control, handleSubmit, setError } = useForm<CustomShrineForm>({
@@ -69,7 +70,11 @@ export function useCustomShrineEditor(defaults: CustomShrineDefaults): CustomShr
     if (shrineId === defaults.id) return goBack();
     // A page pushed while a modal is open would be shown as a modal too.
     if (router.canDismiss()) router.dismissAll();
-    router.push(`/shrine/${shrineId}`);
+    router.push(
+      nextRoute === "visit-editor"
+        ? { pathname: "/visit-editor", params: { shrineId } }
+        : `/shrine/${shrineId}`,
+    );
   });
   useEffect(() => {
     if (destinationId !== null) leaveEditor(destinationId);

@@ -1,12 +1,15 @@
 import { usePagedStoreQuery } from "@/hooks/use-store-query";
+import type { PickerSection } from "@/model/picker-sections";
 import { arrangeSearchSections, type SearchSection } from "@/model/search/search-sections";
 import type { ShrineCursor, ShrineQuery } from "@/model/search/shrine-query";
 import { findSearchHighlights } from "@/store/catalogue/search-highlights";
 import { listShrines } from "@/store/catalogue/shrine-list";
 
+export type ResultSection = SearchSection | PickerSection;
+
 export type ShrineSearch = {
   /** Undefined until the first page has loaded. */
-  data: SearchSection[] | undefined;
+  data: ResultSection[] | undefined;
   /** False while `data` is undefined or belongs to the previous query. */
   isCurrent: boolean;
   isError: boolean;

@@ -1,8 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { sortBy } from "es-toolkit";
-import type { ReactTestInstance } from "react-test-renderer";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
+import { createSimulatedDevice } from "@/dev/stand-ins/simulated-device";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
+import { waitForShrineTitles } from "@/tests/support/shrine-titles";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
 
 function renderList(options: RenderAppOptions = {}) {
@@ -11,20 +11,6 @@ function renderList(options: RenderAppOptions = {}) {
 
 function searchFor(text: string) {
   fireEvent.changeText(screen.getByLabelText("Search shrines"), text);
-}
-
-/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
-function getRowIndex(element: ReactTestInstance): number {
-  return element.props.index ?? getRowIndex(element.parent!);
-}
-
-async function waitForTitles(expectedTitles: string[]) {
-  await waitFor(() => {
-    const titles = screen.queryAllByText(/^[A-Z][\w ]+ (Jinja|Taisha)$/);
-    expect(sortBy(titles, [getRowIndex]).map((title) => title.props.children)).toEqual(
-      expectedTitles,
-    );
-  });
 }
 
 const BY_DISTANCE = [
@@ -54,7 +40,7 @@ describe("search", () => {
 
       searchFor(text);
 
-      await waitForTitles(["Fushimi Inari Taisha", "Anamori Inari Jinja"]);
+      await waitForShrineTitles(["Fushimi Inari Taisha", "Anamori Inari Jinja"]);
     },
   );
 
@@ -76,6 +62,25 @@ describe("search", () => {
     expect(screen.getByText("八幡神社 · Maizuru, Kyoto")).toBeOnTheScreen();
   });
 
+  test("offers to add a missing shrine under its matches", async () => {
+    await renderList();
+
+    searchFor("yasaka");
+
+    await waitForShrineTitles(["Yasaka Jinja"]);
+    expect(screen.getByRole("button", { name: "Add a missing shrine" })).toBeOnTheScreen();
+  });
+
+  test("shows a spinner while a slow one leaves the earlier rows on screen", async () => {
+    const app = await renderList();
+    await waitForShrineTitles(BY_DISTANCE);
+    await app.setSwitches({ databaseFault: "stall" });
+
+    searchFor("inari");
+
+    expect(await screen.findByLabelText("Searching")).toBeOnTheScreen();
+  });
+
   test("clearing the filters of an empty result lists every shrine again", async () => {
     await renderList();
     searchFor("zzz");
@@ -83,7 +88,7 @@ describe("search", () => {
 
     await userEvent.press(screen.getByRole("button", { name: "Clear filters" }));
 
-    await waitForTitles(BY_DISTANCE);
+    await waitForShrineTitles(BY_DISTANCE);
   });
 });
 
@@ -91,7 +96,7 @@ describe("sort order", () => {
   test("is nearest first when the position is known", async () => {
     await renderList();
 
-    await waitForTitles(BY_DISTANCE);
+    await waitForShrineTitles(BY_DISTANCE);
   });
 
   test("changes to name through the menu", async () => {
@@ -100,13 +105,13 @@ describe("sort order", () => {
     await userEvent.press(await screen.findByRole("button", { name: "Sort by: Distance" }));
     await userEvent.press(screen.getByRole("menuitem", { name: "Name" }));
 
-    await waitForTitles(BY_NAME);
+    await waitForShrineTitles(BY_NAME);
   });
 
   test("is by name when location is denied", async () => {
     await renderList({ switches: { locationPermission: "denied" } });
 
-    await waitForTitles(BY_NAME);
+    await waitForShrineTitles(BY_NAME);
   });
 
   test("becomes distance when the user takes up the offer of location", async () => {
@@ -114,12 +119,21 @@ describe("sort order", () => {
 
     await userEvent.press(await screen.findByRole("button", { name: "Use my location" }));
 
-    await waitForTitles(BY_DISTANCE);
+    await waitForShrineTitles(BY_DISTANCE);
+  });
+
+  test("is explained when no position can be found", async () => {
+    const { location } = createSimulatedDevice({ position: null });
+    const getCurrentPosition = () => Promise.reject(new Error("No fix."));
+
+    await renderList({ services: { location: { ...location, getCurrentPosition } } });
+
+    expect(await screen.findByText("Couldn’t find your position")).toBeOnTheScreen();
   });
 
   test("cannot be set to distance when location is denied", async () => {
     await renderList({ switches: { locationPermission: "denied" } });
-    await waitForTitles(BY_NAME);
+    await waitForShrineTitles(BY_NAME);
 
     await userEvent.press(screen.getByRole("button", { name: "Sort by: Name" }));
 
@@ -135,7 +149,7 @@ describe("filters", () => {
 
     await userEvent.press(screen.getByRole("radio", { name: "Visited" }));
 
-    await waitForTitles(["Yasaka Jinja"]);
+    await waitForShrineTitles(["Yasaka Jinja"]);
   });
 
   test("Unvisited leaves visited shrines out", async () => {
@@ -143,7 +157,7 @@ describe("filters", () => {
 
     await userEvent.press(screen.getByRole("radio", { name: "Unvisited" }));
 
-    await waitForTitles(BY_DISTANCE.slice(1));
+    await waitForShrineTitles(BY_DISTANCE.slice(1));
   });
 
   test("Wish list lists only saved shrines", async () => {
@@ -151,22 +165,38 @@ describe("filters", () => {
 
     await userEvent.press(screen.getByRole("checkbox", { name: "Wish list" }));
 
-    await waitForTitles(["Fushimi Inari Taisha"]);
+    await waitForShrineTitles(["Fushimi Inari Taisha"]);
+  });
+
+  test("an empty wish list says so", async () => {
+    await renderList();
+
+    await userEvent.press(screen.getByRole("checkbox", { name: "Wish list" }));
+
+    expect(await screen.findByText("Your wish list is empty")).toBeOnTheScreen();
+  });
+
+  test("a wish list that another filter hides is not called empty", async () => {
+    await renderList({ route: "/list?prefectureCode=13", seed });
+
+    await userEvent.press(screen.getByRole("checkbox", { name: "Wish list" }));
+
+    expect(await screen.findByText("Remove a filter to see more shrines.")).toBeOnTheScreen();
   });
 
   test("removing the prefecture's chip lists the whole country", async () => {
     await renderList({ route: "/list?prefectureCode=13" });
-    await waitForTitles(["Anamori Inari Jinja"]);
+    await waitForShrineTitles(["Anamori Inari Jinja"]);
 
     await userEvent.press(screen.getByRole("button", { name: "Remove filter: Tokyo" }));
 
-    await waitForTitles(BY_DISTANCE);
+    await waitForShrineTitles(BY_DISTANCE);
   });
 
   test("an invalid prefecture in a link is ignored", async () => {
     await renderList({ route: "/list?prefectureCode=kyoto" });
 
-    await waitForTitles(BY_DISTANCE);
+    await waitForShrineTitles(BY_DISTANCE);
   });
 });
 
