@@ -1,8 +1,10 @@
-export type ArchiveErrorCause =
+type ArchiveErrorCause =
   /** The picked file could not be opened. */
   | "unreadable"
   /** Not a Yashiro archive. */
   | "foreign"
+  /** A ZIP file that holds another ZIP file or several manifests. */
+  | "nested"
   /** Written in a later format version. */
   | "newer"
   /** Encrypted, or compressed with a method other than Deflate. */
@@ -27,6 +29,12 @@ export class ArchiveError extends Error {
   }
 }
 
-export function assertWithinLimit(name: string, value: number, limit: number): void {
-  if (value > limit) throw new ArchiveError("tooLarge", `${name} is ${value}, over ${limit}.`);
+export function assertWithinLimit(
+  name: string,
+  value: number,
+  limit: number,
+  location?: string,
+): void {
+  if (value <= limit) return;
+  throw new ArchiveError("tooLarge", `${name} is ${value}, over ${limit}.`, location);
 }

@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit";
+import { attempt, sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import { ArchiveError, assertWithinLimit } from "@/model/archive/archive-error";
@@ -44,19 +44,19 @@ export function listManifestPhotos(manifest: Manifest): ArchivedPhoto[] {
   return manifest.visits.flatMap((visit) => visit.photos);
 }
 
-function assertRecordCount(lists: unknown[][]): void {
-  const recordCount = lists.reduce((count, list) => count + list.length, 0);
-  assertWithinLimit("recordCount", recordCount, MAX_RECORD_COUNT);
+function assertRecordCount(recordGroups: unknown[][]): void {
+  const recordCount = sumBy(recordGroups, (records) => records.length);
+  assertWithinLimit("The record count", recordCount, MAX_RECORD_COUNT);
 }
 
-function listRecordLists(manifest: Manifest): { id: string }[][] {
+function groupRecordsByKind(manifest: Manifest): { id: string }[][] {
   const { visits, savedShrines, customShrines } = manifest;
   return [visits, listManifestPhotos(manifest), savedShrines, customShrines];
 }
 
 /** Throws "tooLarge" instead of returning a manifest that an import would refuse for its size. */
 export function encodeManifest(manifest: Manifest): Uint8Array {
-  assertRecordCount(listRecordLists(manifest));
+  assertRecordCount(groupRecordsByKind(manifest));
   const text = JSON.stringify(
     { format: FORMAT_NAME, version: FORMAT_VERSION, ...manifest },
     (key, value) => (INSTANT_KEYS.includes(key) ? new Date(value).toISOString() : value),
@@ -114,8 +114,8 @@ export function decodeManifest(bytes: Uint8Array, now: number): Manifest {
     savedShrines: parseRecords(savedShrineSchema, savedShrines, "savedShrines"),
     customShrines: parseRecords(customShrineSchema, customShrines, "customShrines"),
   };
-  const recordLists = listRecordLists(manifest);
-  assertRecordCount(recordLists);
-  recordLists.forEach(assertUniqueIds);
+  const recordGroups = groupRecordsByKind(manifest);
+  assertRecordCount(recordGroups);
+  recordGroups.forEach(assertUniqueIds);
   return manifest;
 }

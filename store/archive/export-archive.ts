@@ -25,7 +25,7 @@ import {
   visits,
 } from "@/store/user-tables";
 
-export type ExportedArchive = ExportedFile & {
+type ExportedArchive = ExportedFile & {
   /** Photos that are left out because their files are not on this device. */
   omittedPhotoCount: number;
 };
@@ -88,11 +88,11 @@ export async function exportArchive(context: ExportContext): Promise<ExportedArc
 
   const file = await writeDocument(context, ZIP_TYPE, async (document) => {
     const zip = createZipWriter(document);
-    await zip.addEntry(MANIFEST_PATH, manifestBytes, "deflated");
+    await zip.addEntry(MANIFEST_PATH, manifestBytes, "text");
     for (const [index, { id }] of archivedPhotos.entries()) {
       await reportProgress(context, { completedCount: index, totalCount: archivedPhotos.length });
       const bytes = await store.photoDirectory.readFile(getPhotoFileName(id));
-      await zip.addEntry(getPhotoPath(id), bytes, "stored");
+      await zip.addEntry(getPhotoPath(id), bytes, "photo");
     }
     await zip.finish();
   });

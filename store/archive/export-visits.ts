@@ -5,6 +5,7 @@ import { reportProgress } from "@/store/archive/job-control";
 import {
   type ExportContext,
   type ExportedFile,
+  type FileType,
   writeDocument,
 } from "@/store/archive/write-document";
 import { getVisitPage, type VisitCursor, type VisitPage } from "@/store/journal/visit-pages";
@@ -37,7 +38,7 @@ async function listEntries(context: ExportContext): Promise<TimelineEntry[]> {
 
 function writeText(
   context: ExportContext,
-  fileType: typeof CSV_TYPE,
+  fileType: FileType,
   text: string,
 ): Promise<ExportedFile> {
   return writeDocument(context, fileType, (document) =>

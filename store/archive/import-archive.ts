@@ -4,6 +4,7 @@ import { ArchiveError } from "@/model/archive/archive-error";
 import { getPhotoPath } from "@/model/archive/archive-format";
 import type { ImportOptions, ImportPreview, ImportSummary } from "@/model/archive/import-summary";
 import type { ArchivedPhoto } from "@/model/archive/record-schemas";
+import type { ImageSize } from "@/platform/file-services";
 import { assertFreeSpace } from "@/store/archive/free-space";
 import {
   type ImportPlan,
@@ -38,15 +39,30 @@ export async function previewImport(store: Store, { manifest }: Archive): Promis
   };
 }
 
-async function extractPhoto(store: Store, archive: Archive, photo: ArchivedPhoto): Promise<void> {
+/** Returns the measured size, which differs from the manifest's if the user edited the file. */
+async function extractPhoto(
+  store: Store,
+  archive: Archive,
+  photo: ArchivedPhoto,
+): Promise<ImageSize> {
   try {
-    await storePhotoBytes(store, photo.id, await archive.readPhoto(photo));
+    return await storePhotoBytes(store, photo.id, await archive.readPhoto(photo));
   } catch (error) {
     if (!(error instanceof PhotoFileError)) throw error;
     throw error.cause === "diskFull"
       ? new ArchiveError("diskFull", error.message)
       : new ArchiveError("damaged", error.message, getPhotoPath(photo.id));
   }
+}
+
+/** Drops the photos that require a file and have none, and gives the others their measured size. */
+function applyExtractedSizes(plan: ImportPlan, sizesById: Map<string, ImageSize>): ImportPlan {
+  const storablePhotos = plan.photos.flatMap((photo) => {
+    if (!photo.row || !photo.requiresFile) return photo;
+    const size = sizesById.get(photo.row.id);
+    return size ? { ...photo, row: { ...photo.row, ...size } } : [];
+  });
+  return { ...plan, photos: storablePhotos };
 }
 
 async function writeRows(transaction: QueryBuilder, plan: ImportPlan): Promise<void> {
@@ -75,26 +91,22 @@ export async function importArchive(
   const photoByteCount = sumBy(requiredPhotos, (photo) => archive.getPhotoByteCount(photo));
   await assertFreeSpace(store, photoByteCount + totalCount * ESTIMATED_THUMBNAIL_BYTE_COUNT);
 
-  const extractedIds = new Set<string>();
+  const extractedSizes = new Map<string, ImageSize>();
   try {
     for (const photo of requiredPhotos) {
-      await reportProgress(options, { completedCount: extractedIds.size, totalCount });
-      await extractPhoto(store, archive, photo);
-      extractedIds.add(photo.id);
+      await reportProgress(options, { completedCount: extractedSizes.size, totalCount });
+      extractedSizes.set(photo.id, await extractPhoto(store, archive, photo));
     }
     await reportProgress(options, { completedCount: totalCount, totalCount });
 
     return await store.database.write("userEdit", async (transaction) => {
       // A sync may have changed rows while the files were written.
-      const latestPlan = await createPlan(transaction);
-      const storablePhotos = latestPlan.photos.filter(
-        ({ row, requiresFile }) => !row || !requiresFile || extractedIds.has(row.id),
-      );
-      const plan = { ...latestPlan, photos: storablePhotos };
+      const plan = applyExtractedSizes(await createPlan(transaction), extractedSizes);
       await writeRows(transaction, plan);
       return summarizePlan(plan);
     });
   } finally {
-    await releasePhotoFiles(store, [...extractedIds]);
+    // A failed clean-up must not report a committed import as failed. It only leaves orphans.
+    await Promise.allSettled([releasePhotoFiles(store, [...extractedSizes.keys()])]);
   }
 }

@@ -7,6 +7,7 @@ import {
   MANIFEST_PATH,
   MAX_MANIFEST_BYTE_COUNT,
   MAX_PHOTO_BYTE_COUNT,
+  MAX_PHOTO_EDGE,
 } from "@/model/archive/archive-format";
 import { decodeManifest, listManifestPhotos, type Manifest } from "@/model/archive/manifest";
 import type { ArchivedPhoto } from "@/model/archive/record-schemas";
@@ -17,7 +18,7 @@ import { assertReadableEntry, readZipEntry } from "@/store/archive/zip-entry";
 export type Archive = {
   manifest: Manifest;
   getPhotoByteCount(photo: ArchivedPhoto): number;
-  /** Throws "damaged" unless the bytes pass their checksum and are a JPEG of the photo's size. */
+  /** Throws "damaged" unless the bytes pass their checksum and are a JPEG of a supported size. */
   readPhoto(photo: ArchivedPhoto): Promise<Uint8Array>;
 };
 
@@ -25,15 +26,19 @@ export type Archive = {
 function findManifestEntry(entries: ZipEntry[]): ZipEntry {
   const matches = entries.filter(({ path }) => `/${path}`.endsWith(`/${MANIFEST_PATH}`));
   if (matches[0] && matches.length === 1) return matches[0];
-  throw new ArchiveError("foreign", `${matches.length} entries are named ${MANIFEST_PATH}.`);
+  const isNested = matches.length > 1 || entries.some(({ path }) => /\.zip$/i.test(path));
+  throw new ArchiveError(
+    isNested ? "nested" : "foreign",
+    `${matches.length} entries are named ${MANIFEST_PATH}.`,
+  );
 }
 
 /** Reads the header only, because decoding an image of an enormous size would exhaust memory. */
-function assertJpegSize(bytes: Uint8Array, { id, width, height }: ArchivedPhoto): void {
+function assertJpegSize(bytes: Uint8Array, { id }: ArchivedPhoto): void {
   const [, image] = attempt(() => imageDimensionsFromData(bytes));
-  if (image?.type === "jpeg" && image.width === width && image.height === height) return;
+  if (image?.type === "jpeg" && Math.max(image.width, image.height) <= MAX_PHOTO_EDGE) return;
   const path = getPhotoPath(id);
-  throw new ArchiveError("damaged", `${path} is not a JPEG of ${width}x${height} px.`, path);
+  throw new ArchiveError("damaged", `${path} is not a JPEG of up to ${MAX_PHOTO_EDGE} px.`, path);
 }
 
 /** Validates all but the photos' bytes, or throws an `ArchiveError`. It leaves `document` open. */

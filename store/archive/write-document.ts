@@ -8,20 +8,23 @@ export type ExportContext = JobControl & { store: Store; documents: DocumentServ
 
 export type ExportedFile = { uri: string; fileName: string; mimeType: string };
 
-/** Creates a file named for today. If `writeContent` rejects, no file is left. */
+export type FileType = { extension: string; mimeType: string };
+
+/** Creates a file named for today. If writing it fails, no file is left. */
 export async function writeDocument(
   { store, documents }: ExportContext,
-  { extension, mimeType }: { extension: string; mimeType: string },
+  { extension, mimeType }: FileType,
   writeContent: (document: DocumentWriter) => Promise<void>,
 ): Promise<ExportedFile> {
   const fileName = `yashiro-${convertToCalendarDate(store.getTime())}.${extension}`;
-  const document = await documents.createDocument(fileName);
+  let document: DocumentWriter | undefined;
   try {
+    document = await documents.createDocument(fileName);
     await writeContent(document);
+    return { uri: await document.finish(), fileName, mimeType };
   } catch (error) {
     // The platforms report a full disk in different words, so the free space decides the cause.
-    await assertFreeSpace(store, 0).finally(() => document.discard());
+    await assertFreeSpace(store, 0).finally(() => Promise.allSettled([document?.discard()]));
     throw error;
   }
-  return { uri: await document.finish(), fileName, mimeType };
 }

@@ -17,6 +17,8 @@ export type ZipEntry = {
   headerOffset: number;
 };
 
+type RecordLayout = { signature: number; byteCount: number };
+
 export const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46 };
 const END_RECORD = { signature: 0x06054b50, byteCount: 22 };
@@ -50,7 +52,7 @@ function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-function hasRecord(view: DataView, offset: number, record: typeof END_RECORD): boolean {
+function hasRecord(view: DataView, offset: number, record: RecordLayout): boolean {
   const isInside = offset >= 0 && offset + record.byteCount <= view.byteLength;
   return isInside && view.getUint32(offset, true) === record.signature;
 }
@@ -58,7 +60,7 @@ function hasRecord(view: DataView, offset: number, record: typeof END_RECORD): b
 export async function readRecord(
   document: DocumentReader,
   offset: number,
-  record: typeof END_RECORD,
+  record: RecordLayout,
 ): Promise<DataView> {
   const view = createView(await readRange(document, offset, record.byteCount));
   if (hasRecord(view, 0, record)) return view;

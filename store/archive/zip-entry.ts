@@ -6,10 +6,17 @@ import { ArchiveError, assertWithinLimit } from "@/model/archive/archive-error";
 import type { DocumentReader } from "@/platform/file-services";
 import { LOCAL_HEADER, readRange, readRecord, type ZipEntry } from "@/store/archive/zip-directory";
 
-const COMPRESSION_METHODS = { stored: 0, deflated: 8 };
+export const COMPRESSION_METHODS = { stored: 0, deflated: 8 };
 
 /** Deflate expands at most 1,032 times, so one slice yields under 17 MB whatever it holds. */
 const INFLATE_SLICE_BYTE_COUNT = 16 * 1024;
+
+/** Deflate adds a few bytes per block to data that it cannot compress. */
+const MAX_DEFLATE_GROWTH = 1.01;
+
+function getFileName({ path }: ZipEntry): string {
+  return path.slice(path.lastIndexOf("/") + 1);
+}
 
 /** Refuses an entry from its header alone. Call it before `readZipEntry`. */
 export function assertReadableEntry(entry: ZipEntry, maxByteCount: number): void {
@@ -18,7 +25,8 @@ export function assertReadableEntry(entry: ZipEntry, maxByteCount: number): void
     const detail = `${path} has isEncrypted ${isEncrypted} and method ${compressionMethod}.`;
     throw new ArchiveError("unsupported", detail);
   }
-  assertWithinLimit(`The size of ${path}`, Math.max(byteCount, compressedByteCount), maxByteCount);
+  const largerByteCount = Math.max(byteCount, compressedByteCount / MAX_DEFLATE_GROWTH);
+  assertWithinLimit(`The size of ${path}`, largerByteCount, maxByteCount, getFileName(entry));
 }
 
 /** Throws as soon as the output exceeds `byteCount`, since a header can understate the size. */
@@ -49,5 +57,6 @@ export async function readZipEntry(document: DocumentReader, entry: ZipEntry): P
     isStored ? data : inflateBytes(data, entry.byteCount),
   );
   if (bytes?.length === entry.byteCount && CRC32.buf(bytes) === entry.checksum) return bytes;
-  throw new ArchiveError("damaged", `${entry.path}: ${inflateError ?? "wrong size or checksum"}`);
+  const detail = `${entry.path}: ${inflateError ?? "wrong size or checksum"}`;
+  throw new ArchiveError("damaged", detail, getFileName(entry));
 }

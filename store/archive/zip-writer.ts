@@ -1,14 +1,23 @@
-import { Zip, ZipDeflate, ZipPassThrough } from "fflate";
+import CRC32 from "crc-32";
+import { deflateSync, Zip, type ZipInputFile } from "fflate";
 
 import type { DocumentWriter } from "@/platform/file-services";
+import { COMPRESSION_METHODS } from "@/store/archive/zip-entry";
 
-export type ZipWriter = {
-  addEntry(path: string, bytes: Uint8Array, method: "stored" | "deflated"): Promise<void>;
+/** Level 0 only frames the bytes, which suits a JPEG. */
+const DEFLATE_LEVELS = { photo: 0, text: 6 } as const;
+
+type ZipWriter = {
+  addEntry(path: string, bytes: Uint8Array, kind: keyof typeof DEFLATE_LEVELS): Promise<void>;
   /** Writes the central directory. */
   finish(): Promise<void>;
 };
 
-/** Holds one entry's bytes at a time. fflate switches to ZIP64 past 4 GB or 65,535 entries. */
+/**
+ * Holds one entry's bytes at a time. fflate switches to ZIP64 past 4 GB or 65,535 entries.
+ * Every entry uses Deflate, because fflate writes data descriptors, and Java's `ZipInputStream`
+ * rejects a stored entry that has one.
+ */
 export function createZipWriter(document: DocumentWriter): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -21,10 +30,16 @@ export function createZipWriter(document: DocumentWriter): ZipWriter {
   }
 
   return {
-    async addEntry(path, bytes, method) {
-      const entry = method === "stored" ? new ZipPassThrough(path) : new ZipDeflate(path);
+    async addEntry(path, bytes, kind) {
+      // `Zip` retains every entry, so a `ZipDeflate` would keep its buffers until the end.
+      const entry: ZipInputFile = {
+        filename: path,
+        size: bytes.length,
+        crc: CRC32.buf(bytes),
+        compression: COMPRESSION_METHODS.deflated,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, deflateSync(bytes, { level: DEFLATE_LEVELS[kind] }), true);
       await flushChunks();
     },
     async finish() {

@@ -5,6 +5,9 @@ import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from "fflate";
 
 import { createTemporaryDirectory } from "./temporary-files";
 
+const DIRECTORY_OFFSETS = { flags: 8, method: 10, byteCount: 24 };
+const DIRECTORY_HEADER_BYTE_COUNT = 46;
+
 export async function writeTemporaryFile(bytes: Uint8Array) {
   const filePath = path.join(createTemporaryDirectory(), "archive.zip");
   await fs.writeFile(filePath, bytes);
@@ -31,4 +34,18 @@ export function rewriteManifest(
   return rewriteFiles(bytes, (files) => {
     files["manifest.json"] = strToU8(JSON.stringify(manifest));
   });
+}
+
+/** Overwrites a field in the central directory header of the entry at `entryPath`. */
+export function patchHeader(
+  archive: Uint8Array,
+  entryPath: string,
+  field: keyof typeof DIRECTORY_OFFSETS,
+  value: number,
+) {
+  const copy = Buffer.from(archive);
+  const offset =
+    copy.lastIndexOf(entryPath) - DIRECTORY_HEADER_BYTE_COUNT + DIRECTORY_OFFSETS[field];
+  copy.writeUIntLE(value, offset, field === "byteCount" ? 4 : 2);
+  return new Uint8Array(copy);
 }

@@ -4,15 +4,21 @@ import { fileURLToPath } from "node:url";
 import { parse } from "csv-parse/sync";
 import { unzipSync } from "fflate";
 
-import { MAX_RECORD_COUNT } from "@/model/archive/archive-format";
+import { MAX_PHOTO_BYTE_COUNT, MAX_RECORD_COUNT } from "@/model/archive/archive-format";
 import { encodeManifest } from "@/model/archive/manifest";
 import type { CsvLabels } from "@/model/archive/visit-csv";
 import { exportArchive } from "@/store/archive/export-archive";
 import { exportCsv, exportGeoJson } from "@/store/archive/export-visits";
 import type { ExportedFile } from "@/store/archive/write-document";
+import { listZipEntries } from "@/store/archive/zip-directory";
 import { getPhotoFileName } from "@/store/photo-files";
 import { readManifestJson } from "@/tests/support/archive-edits";
-import { addCollection, exportBytes } from "@/tests/support/archive-files";
+import {
+  addCollection,
+  createMemoryDocument,
+  exportBytes,
+  openBytes,
+} from "@/tests/support/archive-files";
 import { createNodeDocuments } from "@/tests/support/node-documents";
 import { createTestStore, type TestStore } from "@/tests/support/test-store";
 import { recordVisit, SHRINE_SNAPSHOT } from "@/tests/support/visit-edits";
@@ -86,14 +92,41 @@ describe("the archive", () => {
   test("is written one photo at a time", async () => {
     const { photoIds } = await addCollection(store);
     const events: string[] = [];
-    const photo = new Uint8Array(10);
+    const photo = Buffer.from("photo bytes");
     store.photoDirectory.readFile = async () => (events.push("read"), photo);
-    const write = async (chunk: Uint8Array) => void (chunk === photo && events.push("write"));
+    const write = async (chunk: Uint8Array) =>
+      void (Buffer.from(chunk).includes(photo) && events.push("write"));
     const createDocument = async () => ({ write, finish: async () => "", discard: jest.fn() });
 
     await exportArchive({ store, documents: { ...createNodeDocuments(), createDocument } });
 
     expect(events).toEqual(photoIds.flatMap(() => ["read", "write"]));
+  });
+
+  test("has only Deflate entries, which streaming ZIP readers need", async () => {
+    await addCollection(store);
+
+    const entries = await listZipEntries(createMemoryDocument(await exportBytes(store)));
+
+    expect(entries.map((entry) => entry.compressionMethod)).toEqual([8, 8, 8]);
+  });
+
+  test("can be opened when it holds a photo of the maximum size", async () => {
+    await addCollection(store);
+    store.photoDirectory.readFile = async () => new Uint8Array(MAX_PHOTO_BYTE_COUNT);
+
+    const archive = await openBytes(await exportBytes(store));
+
+    const [photo] = archive.manifest.visits[0].photos;
+    expect(archive.getPhotoByteCount(photo)).toBe(MAX_PHOTO_BYTE_COUNT);
+  });
+
+  test("names a disk that is too full to create the file", async () => {
+    store.photoDirectory.isDiskFull = true;
+    const context = createContext();
+    context.documents.createDocument = () => Promise.reject(new Error("ENOSPC"));
+
+    await expect(exportArchive(context)).rejects.toMatchObject({ cause: "diskFull" });
   });
 
   test("is discarded, with the cause named, when the disk is full", async () => {

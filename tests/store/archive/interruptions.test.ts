@@ -29,8 +29,8 @@ beforeAll(async () => {
   bytes = await exportBytes(store);
 });
 
-test("an import that is killed at any database call reopens in the old or the new state", async () => {
-  const stateNames = new Set<string>();
+test("an import that is killed at any database call reopens in the state that it reported", async () => {
+  const outcomes = new Set<string>();
   for (let callCount = 0, isComplete = false; !isComplete; callCount++) {
     const databasePath = path.join(createTemporaryDirectory(), "yashiro.db");
     const connection = createFailingConnection(openNodeSqlite(databasePath));
@@ -46,11 +46,12 @@ test("an import that is killed at any database call reopens in the old or the ne
     });
     await deleteOrphanPhotoFiles(reopened);
     const state = await readUserState(reopened);
-    stateNames.add(Object.entries(states).find(([, known]) => isEqual(known, state))?.[0] ?? "mix");
+    const stateName = Object.entries(states).find(([, known]) => isEqual(known, state))?.[0];
+    outcomes.add(`${result.status}: ${stateName ?? "mixed"}`);
     await reopened.database.close();
   }
 
-  expect([...stateNames]).toEqual(["old", "new"]);
+  expect([...outcomes]).toEqual(["rejected: old", "fulfilled: new"]);
 });
 
 test("an import that is cancelled after its first photo leaves no row and no file", async () => {

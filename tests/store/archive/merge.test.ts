@@ -1,5 +1,8 @@
+import fs from "node:fs/promises";
+
 import { eq } from "drizzle-orm";
 
+import { getPhotoPath } from "@/model/archive/archive-format";
 import { previewImport } from "@/store/archive/import-archive";
 import { deleteCustomShrine } from "@/store/custom-shrines";
 import { getPhotoFileName } from "@/store/photo-files";
@@ -7,6 +10,7 @@ import { setShrineSaved } from "@/store/saved-shrines";
 import { deleteLocalData } from "@/store/user-data";
 import { photos, savedShrines } from "@/store/user-tables";
 import { deleteVisit, getVisit, setPhotoGoshuin } from "@/store/visits";
+import { rewriteFiles } from "@/tests/support/archive-edits";
 import {
   addCollection,
   exportBytes,
@@ -15,6 +19,7 @@ import {
   readUserState,
 } from "@/tests/support/archive-files";
 import { createCatalogueStore } from "@/tests/support/catalogue-store";
+import { createImageFile } from "@/tests/support/image-files";
 import { createTestStore, type TestStore } from "@/tests/support/test-store";
 import {
   createSmallPhoto,
@@ -47,6 +52,21 @@ test("export, delete all and import restore every row and every photo's bytes", 
   await importBytes(store, bytes);
 
   expect(await readUserState(store)).toEqual(expectedState);
+});
+
+test("a photo that was edited in the extracted archive is stored with its new size", async () => {
+  const { filePath } = await createImageFile({ width: 80, height: 60, orientation: 6 });
+  const rotatedPhoto = await fs.readFile(filePath);
+  const photoPath = getPhotoPath(collection.photoIds[0]);
+  const secondStore = await createTestStore();
+
+  await importBytes(
+    secondStore,
+    rewriteFiles(bytes, (files) => (files[photoPath] = rotatedPhoto)),
+  );
+
+  const visit = await getExistingVisit(secondStore, collection.visitId);
+  expect(visit.photos[0]).toMatchObject({ width: 60, height: 80 });
 });
 
 test("a repeated import changes nothing", async () => {

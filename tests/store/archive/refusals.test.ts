@@ -1,9 +1,10 @@
 import fs from "node:fs/promises";
+import path from "node:path";
 
 import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { MAX_RECORD_COUNT } from "@/model/archive/archive-format";
-import { rewriteFiles, rewriteManifest } from "@/tests/support/archive-edits";
+import { patchHeader, rewriteFiles, rewriteManifest } from "@/tests/support/archive-edits";
 import {
   addCollection,
   exportBytes,
@@ -12,9 +13,6 @@ import {
 } from "@/tests/support/archive-files";
 import { createImageFile } from "@/tests/support/image-files";
 import { createTestStore, type TestStore } from "@/tests/support/test-store";
-
-const DIRECTORY_OFFSETS = { flags: 8, method: 10, byteCount: 24 };
-const DIRECTORY_HEADER_BYTE_COUNT = 46;
 
 let bytes: Uint8Array;
 let lastPhotoPath: string;
@@ -41,19 +39,6 @@ async function expectRefusal(archive: Uint8Array, cause: string, location?: stri
   expect(await readUserState(store)).toEqual(expectedState);
 }
 
-/** Overwrites a field in the central directory header of the entry at `path`. */
-function patchHeader(
-  archive: Uint8Array,
-  path: string,
-  field: keyof typeof DIRECTORY_OFFSETS,
-  value: number,
-) {
-  const copy = Buffer.from(archive);
-  const offset = copy.lastIndexOf(path) - DIRECTORY_HEADER_BYTE_COUNT + DIRECTORY_OFFSETS[field];
-  copy.writeUIntLE(value, offset, field === "byteCount" ? 4 : 2);
-  return new Uint8Array(copy);
-}
-
 const replaceLastPhoto = (photo: Uint8Array) =>
   rewriteFiles(bytes, (files) => (files[lastPhotoPath] = photo));
 
@@ -64,6 +49,14 @@ describe("a foreign file", () => {
     ["a ZIP file with no manifest", zipSync({ "notes.txt": strToU8("notes") })],
     ["another app's manifest", zipSync({ "manifest.json": strToU8('{"version":1}') })],
   ])("is refused: %s", (_name, file) => expectRefusal(file, "foreign"));
+});
+
+describe("a ZIP file that has to be unzipped first", () => {
+  test("is named as such when it holds the archive as a file", () =>
+    expectRefusal(zipSync({ "Downloads/yashiro.ZIP": bytes }), "nested"));
+
+  test("is named as such when it holds two extracted archives", () =>
+    expectRefusal(zipSync({ april: unzipSync(bytes), may: unzipSync(bytes) }), "nested"));
 });
 
 test("a newer version is refused before its fields are validated", () =>
@@ -85,12 +78,12 @@ describe("a damaged archive", () => {
     expectRefusal(bytes.slice(0, bytes.length * fraction), "damaged"),
   );
 
-  test("is refused when a byte of its last photo has changed", () => {
+  test("is refused when a byte of its last photo has changed, which it names", () => {
     const copy = Buffer.from(bytes);
     const photo = unzipSync(bytes)[lastPhotoPath];
     copy[copy.indexOf(photo) + photo.length - 4] ^= 1;
 
-    return expectRefusal(new Uint8Array(copy), "damaged");
+    return expectRefusal(new Uint8Array(copy), "damaged", path.basename(lastPhotoPath));
   });
 
   test("is refused when a photo is missing, which it names", () =>
@@ -106,7 +99,7 @@ describe("a damaged archive", () => {
   test("is refused when a JPEG is truncated", () =>
     expectRefusal(replaceLastPhoto(unzipSync(bytes)[lastPhotoPath].slice(0, -10)), "damaged"));
 
-  test("is refused when a JPEG has more pixels than the manifest states", async () => {
+  test("is refused when a JPEG has an edge over the limit", async () => {
     const { filePath } = await createImageFile({ width: 5000, height: 30 });
 
     await expectRefusal(replaceLastPhoto(await fs.readFile(filePath)), "damaged", lastPhotoPath);
@@ -118,9 +111,10 @@ describe("a damaged archive", () => {
 
 describe("an oversized archive", () => {
   test.each(["manifest", "photo"])("is refused from the header of its %s", (kind) => {
-    const path = kind === "photo" ? lastPhotoPath : "manifest.json";
+    const entryPath = kind === "photo" ? lastPhotoPath : "manifest.json";
+    const archive = patchHeader(bytes, entryPath, "byteCount", 2_000_000_000);
 
-    return expectRefusal(patchHeader(bytes, path, "byteCount", 2_000_000_000), "tooLarge");
+    return expectRefusal(archive, "tooLarge", path.basename(entryPath));
   });
 
   test("is refused when an entry inflates past the size in its header", () => {
