@@ -82,6 +82,17 @@ test("a missing shrine is added from an empty search and then found", async ({ a
   await expect(page.getByRole("button", { name: /森の祠.*Added by you/ })).toBeVisible();
 });
 
+test("a visit recorded from the end of a shrine's page comes into view", async ({ app, page }) => {
+  await app.open({ route: "/shrine/fushimi-inari-taisha" });
+  await app.getText("guide.title").scrollIntoViewIfNeeded();
+
+  await app.getButton("detail.record").click();
+  await page.getByRole("radio", { name: "4 of 5 stars" }).click();
+  await app.getButton("common.save").click();
+
+  await expect(page.getByRole("heading", { name: "伏見稲荷大社" })).toBeInViewport();
+});
+
 test("the driver's card and the guide open offline", async ({ app }) => {
   await app.open({ route: "/shrine/yasaka-jinja", switches: { isOffline: true } });
 

@@ -11,13 +11,23 @@ import { SCREEN_MARGIN, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useShrineAddress } from "@/hooks/shrine/use-shrine-address";
 import { useShrineLabels } from "@/hooks/shrine/use-shrine-labels";
 import type { ShrineDetail } from "@/model/shrine";
+import { selectPopularName } from "@/model/shrine-labels";
 
 /** The least size of the name, below which a long one wraps. */
 const MIN_NAME_FONT_SIZE = 32;
 
+/** About one metre. */
+const COORDINATE_DIGITS = 5;
+
 /** Returns the largest size, up to `maxSize`, at which the full-width `text` fits in `width`. */
 function calculateFontSize(text: string, width: number, maxSize: number): number {
   return Math.min(maxSize, Math.floor(width / text.length));
+}
+
+/** Puts the town on a line of its own, so that the line does not wrap inside the town's name. */
+function formatAddress(address: string, { municipality, lat, lng }: ShrineDetail): string {
+  if (address === "") return `${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`;
+  return address.replace(municipality, (match) => `${match}\n`).trim();
 }
 
 /** The shrine's name and address in large Japanese, whatever the app's language. */
@@ -25,7 +35,9 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const { title } = useShrineLabels(shrine);
-  const address = useShrineAddress(shrine).japanese || `${shrine.lat}, ${shrine.lng}`;
+  const address = formatAddress(useShrineAddress(shrine).japanese, shrine);
+  // A driver knows 下鴨神社, and may not know its formal name, 賀茂御祖神社.
+  const popularName = selectPopularName(shrine, "ja");
   const request = t("driverCard.request", { lng: "ja" });
   const lineWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + SPACING.lg);
   const requestSize = calculateFontSize(request, lineWidth, TYPOGRAPHY.title.fontSize);
@@ -52,7 +64,7 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
             {request}
           </AppText>
           <View>
-            {!shrine.isReadingDerived && (
+            {shrine.nameReading !== "" && !shrine.isReadingDerived && (
               <AppText variant="row" color="textSecondary" {...textProps}>
                 {shrine.nameReading}
               </AppText>
@@ -65,6 +77,11 @@ export function DriverCardScreen({ shrine }: { shrine: ShrineDetail }): ReactEle
             >
               {shrine.name}
             </AppText>
+            {popularName && (
+              <AppText variant="largeTitle" isMincho {...textProps}>
+                {t("driverCard.popularName", { name: popularName })}
+              </AppText>
+            )}
           </View>
           <AppText variant="title" {...textProps}>
             {address}

@@ -41,6 +41,7 @@ export function GuideScreen(): ReactElement {
             variant="title"
             color="accent"
             isMincho
+            maxFontSizeMultiplier={1.4}
             style={styles.centered}
           >
             {t("guide.phrase.text")}

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,20 +21,29 @@ import { Section } from "@/components/ui/section";
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useShrineActions } from "@/hooks/shrine/use-shrine-actions";
 import type { ShrineWithVisits } from "@/hooks/shrine/use-shrine-with-visits";
+import { useColors } from "@/hooks/use-theme";
 import { selectCoverPhoto } from "@/model/cover-photo";
 
 export function ShrineDetailScreen({ shrine, visits }: ShrineWithVisits): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const actions = useShrineActions(shrine);
   const coverEndOffset = useCoverHeight() - MIN_TOUCH_SIZE - SPACING.lg;
   const [isOverCover, setIsOverCover] = useState(true);
   const coverPhoto = selectCoverPhoto(visits.flatMap((visit) => visit.photos));
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A visit recorded from further down the page would otherwise appear out of sight.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [visits.length]);
 
   return (
     <Screen>
       <ScrollView
+        ref={scrollRef}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsOverCover(nativeEvent.contentOffset.y < coverEndOffset)}
       >
@@ -58,24 +67,29 @@ export function ShrineDetailScreen({ shrine, visits }: ShrineWithVisits): ReactE
               <ListRow
                 icon="taxi"
                 label={t("driverCard.title")}
-                onPress={() => router.push(`/shrine/${shrine.id}/driver-card`)}
+                onPress={() => router.navigate(`/shrine/${shrine.id}/driver-card`)}
               />
               <ListRow
                 icon="hands-pray"
                 label={t("guide.title")}
-                onPress={() => router.push("/guide")}
+                onPress={() => router.navigate("/guide")}
               />
             </CardGroup>
           </Section>
         </View>
       </ScrollView>
       <ShrineTopBar shrine={shrine} actions={actions} isOverCover={isOverCover} />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
+      <View
+        style={[
+          styles.footer,
+          { paddingBottom: insets.bottom + SPACING.sm, borderColor: colors.separator },
+        ]}
+      >
         <Button
           icon="plus"
           label={t("detail.record")}
           onPress={() =>
-            router.push({ pathname: "/visit-editor", params: { shrineId: shrine.id } })
+            router.navigate({ pathname: "/visit-editor", params: { shrineId: shrine.id } })
           }
         />
       </View>
@@ -85,5 +99,9 @@ export function ShrineDetailScreen({ shrine, visits }: ShrineWithVisits): ReactE
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SCREEN_MARGIN },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -18,7 +18,8 @@ export function ShrineFacts({ shrine, hasMap }: ShrineFactsProps): ReactElement 
   const { t } = useTranslation();
   const language = useLanguage();
   const { address, phone, rank, foundingYear } = shrine;
-  if (!hasMap && address === "") return null;
+  const hasFacts = address !== "" || phone !== null || rank !== null || foundingYear !== null;
+  if (!hasMap && !hasFacts) return null;
 
   return (
     <CardGroup>

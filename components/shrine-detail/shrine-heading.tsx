@@ -25,11 +25,18 @@ export function ShrineHeading({ shrine }: { shrine: ShrineDetail }): ReactElemen
   return (
     <View>
       {reading !== "" && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
           {reading}
         </AppText>
       )}
-      <AppText role="heading" variant="largeTitle" isMincho selectable maxFontSizeMultiplier={1.5}>
+      <AppText
+        role="heading"
+        accessibilityLanguage={shrine.origin === "custom" ? undefined : "ja"}
+        variant="largeTitle"
+        isMincho
+        selectable
+        maxFontSizeMultiplier={1.5}
+      >
         {shrine.name}
       </AppText>
       {!labels.isTitleJapanese && <AppText variant="headline">{labels.title}</AppText>}

@@ -31,7 +31,7 @@ export function ShrineTopBar({ shrine, actions, isOverCover }: ShrineTopBarProps
   const labels = useShrineLabels(shrine);
 
   function editShrine(): void {
-    router.push({ pathname: "/custom-shrine-editor", params: { shrineId: shrine.id } });
+    router.navigate({ pathname: "/custom-shrine-editor", params: { shrineId: shrine.id } });
   }
 
   return (
@@ -53,7 +53,7 @@ export function ShrineTopBar({ shrine, actions, isOverCover }: ShrineTopBarProps
           <AppText
             variant="headline"
             isMincho={labels.isTitleJapanese}
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
             {labels.title}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { PhotoImage } from "@/components/photo/photo-image";
+import { EarlierVisits } from "@/components/shrine-detail/earlier-visits";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -23,14 +24,14 @@ export function VisitSummary({ shrineId, visits }: VisitSummaryProps): ReactElem
   const { t } = useTranslation();
   const language = useLanguage();
   const router = useRouter();
-  const [latestVisit] = visits;
+  const [latestVisit, ...earlierVisits] = visits;
   if (!latestVisit) return null;
 
   const photos = visits.flatMap((visit) => visit.photos);
   const date = formatCalendarDate(latestVisit.visitDate, "medium", language);
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => router.push(`/visit/${latestVisit.id}`)} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(`/visit/${latestVisit.id}`)} style={styles.summary}>
         <View style={styles.texts}>
           <View style={styles.countLine}>
             <AppText variant="headline">{t("detail.visitCount", { count: visits.length })}</AppText>
@@ -52,7 +53,10 @@ export function VisitSummary({ shrineId, visits }: VisitSummaryProps): ReactElem
             <Touchable
               aria-label={t("detail.photo", { number: index + 1 })}
               onPress={() =>
-                router.push({ pathname: "/photo-viewer", params: { shrineId, photoId: photo.id } })
+                router.navigate({
+                  pathname: "/photo-viewer",
+                  params: { shrineId, photoId: photo.id },
+                })
               }
             >
               <PhotoImage
@@ -63,6 +67,7 @@ export function VisitSummary({ shrineId, visits }: VisitSummaryProps): ReactElem
           )}
         />
       )}
+      <EarlierVisits visits={earlierVisits} />
     </Card>
   );
 }
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.lg,
   },
   texts: { flex: 1 },
   countLine: {

@@ -1,6 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 
+import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
+import { UNLISTED_SHRINE } from "@/tests/support/journal-store";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
@@ -89,15 +91,47 @@ describe("a shrine with few facts", () => {
   });
 });
 
-test("the page shows the visit count and the latest visit's rating", async () => {
+describe("a shrine with two visits", () => {
   const visits = [
     { shrine: "fushimi", visitDate: "2026-05-16", rating: 4 },
     { shrine: "fushimi", visitDate: "2020-01-01", rating: 2 },
   ];
-  await renderShrine("fushimi", { seed: { visits } });
 
-  expect(screen.getByText("2 visits")).toBeOnTheScreen();
-  expect(screen.getByLabelText("4 of 5 stars")).toBeOnTheScreen();
+  test("shows the visit count and the latest visit's rating", async () => {
+    await renderShrine("fushimi", { seed: { visits } });
+
+    expect(screen.getByText("2 visits")).toBeOnTheScreen();
+    expect(screen.getByLabelText("4 of 5 stars")).toBeOnTheScreen();
+  });
+
+  test("opens the earlier visit", async () => {
+    await renderShrine("fushimi", { seed: { visits } });
+
+    await pressButton("Earlier visits");
+    await pressButton(/1 Jan 2020/);
+
+    await waitFor(() => expect(screen).toHavePathname(`/visit/${getSeedVisitId(1)}`));
+  });
+});
+
+test("a shrine without an address still shows its phone number", async () => {
+  const shrines = SMALL_CATALOGUE.shrines.map((shrine) => ({ ...shrine, address: "" }));
+
+  await renderShrine("fushimi", { catalogue: { ...SMALL_CATALOGUE, shrines } });
+
+  expect(screen.getByText("075-641-7331")).toBeOnTheScreen();
+});
+
+test("a double tap on Record visit opens one editor", async () => {
+  await renderShrine("fushimi");
+  const recordButton = screen.getByRole("button", { name: "Record visit" });
+
+  fireEvent.press(recordButton);
+  fireEvent.press(recordButton);
+  await screen.findByLabelText("Notes");
+  await pressButton("Close");
+
+  expect(screen).toHavePathname("/shrine/fushimi");
 });
 
 test("a shrine put on the wish list is still there after a relaunch", async () => {
@@ -122,13 +156,32 @@ test("Share hands over the shrine's deep link", async () => {
   );
 });
 
-test("the card for a driver is in Japanese when the app is in English", async () => {
-  await renderShrine("fushimi");
+describe("the card for a driver", () => {
+  test("is in Japanese when the app is in English", async () => {
+    await renderShrine("fushimi");
 
-  await pressButton("Show to a driver");
+    await pressButton("Show to a driver");
 
-  expect(await screen.findByText("この神社までお願いします")).toBeOnTheScreen();
-  expect(screen.getByText("京都府京都市伏見区深草薮之内町68")).toBeOnTheScreen();
+    expect(await screen.findByText("この神社までお願いします")).toBeOnTheScreen();
+    expect(screen.getByText("京都府京都市伏見区\n深草薮之内町68")).toBeOnTheScreen();
+  });
+
+  test("adds the popular name", async () => {
+    await renderShrine("shimogamo");
+
+    await pressButton("Show to a driver");
+
+    expect(await screen.findByText("（下鴨神社）")).toBeOnTheScreen();
+  });
+
+  test("shows rounded coordinates in place of a missing address", async () => {
+    const shrine = { ...UNLISTED_SHRINE, lat: 34.68123456789, lng: 135.84987654321 };
+    await renderShrine(shrine.id, { seed: { visits: [{ shrine }] } });
+
+    await pressButton("Show to a driver");
+
+    expect(await screen.findByText("34.68123, 135.84988")).toBeOnTheScreen();
+  });
 });
 
 test("the guide opens offline", async () => {
