@@ -46,7 +46,7 @@ function CollectionList({ collection }: CollectionProps): ReactElement {
           <ShrineRow
             shrine={shrine}
             origin={position}
-            onPress={() => router.push(`/shrine/${shrine.id}`)}
+            onPress={() => router.navigate(`/shrine/${shrine.id}`)}
           />
         </CardSegment>
       )}

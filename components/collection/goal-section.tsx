@@ -35,7 +35,7 @@ export function GoalSection({ collections }: GoalSectionProps): ReactElement | n
           shrine={nextShrine}
           origin={position}
           note={t(position ? "collection.nearest" : "collection.next")}
-          onPress={() => router.push(`/shrine/${nextShrine.id}`)}
+          onPress={() => router.navigate(`/shrine/${nextShrine.id}`)}
         />
       </CardGroup>
     </Section>

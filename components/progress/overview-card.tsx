@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { JapanMap } from "@/components/progress/japan-map";
+import { JapanMap, JapanMapLegend } from "@/components/progress/japan-map";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
@@ -30,6 +30,7 @@ export function OverviewCard({ progress }: { progress: Progress }): ReactElement
         />
       </View>
       <JapanMap visitCounts={progress.visitCounts} />
+      {visitedShrineCount > 0 && <JapanMapLegend />}
       {uncountedShrineCount > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t("progress.uncounted", { count: uncountedShrineCount })}

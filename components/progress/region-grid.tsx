@@ -21,7 +21,7 @@ export function RegionGrid({ regions }: { regions: RegionProgress[] }): ReactEle
           {row.map((region) => (
             <Touchable
               key={region.id}
-              onPress={() => router.push(`/region/${region.id}`)}
+              onPress={() => router.navigate(`/region/${region.id}`)}
               style={[styles.card, { backgroundColor: colors.card }]}
             >
               <AreaProgress area={region} />

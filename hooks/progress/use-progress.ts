@@ -5,7 +5,7 @@ import type { CollectionProgress } from "@/model/collection-progress";
 import type { Progress, RegionProgress } from "@/model/progress";
 import { getProgress, listCollectionProgress } from "@/store/progress";
 
-export type ProgressOverview = Progress & { collections: CollectionProgress[] };
+type ProgressOverview = Progress & { collections: CollectionProgress[] };
 
 export function useProgressOverview(): UseQueryResult<ProgressOverview> {
   return useStoreQuery(["progress"], async (reader) => ({

@@ -65,6 +65,12 @@ describe("collections", () => {
     expect(await findButton(/Nearest still to visit/)).toHaveTextContent(/Yasaka Jinja/);
   });
 
+  test("a row says where its shrines are", async () => {
+    await renderProgress({ seed: { visits: [{ shrine: "yasaka" }] } });
+
+    expect(await findButton(/^Hachiman pair/i)).toHaveTextContent(/Kyoto/);
+  });
+
   test("a page explains what is counted and lists the shrines", async () => {
     await renderProgress({ route: "/collection/hachiman-pair" });
 
@@ -77,7 +83,8 @@ describe("collections", () => {
 
     await userEvent.press(await screen.findByRole("radio", { name: "Map" }));
 
-    expect(screen.getAllByRole("button", { name: "Hachiman Jinja, unvisited" })).toHaveLength(2);
+    const pins = await screen.findAllByRole("button", { name: "Hachiman Jinja, unvisited" });
+    expect(pins).toHaveLength(2);
   });
 
   test("a complete one has a seal", async () => {
