@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { useExportImport } from "@/hooks/archive/use-export-import";
 
 function CurrentStep(): ReactElement {
+  const { t } = useTranslation();
   const { step, startExport, startImport, shareFile, returnToMenu } = useExportImport();
   switch (step.name) {
     case "menu":
@@ -30,14 +31,14 @@ function CurrentStep(): ReactElement {
       );
     case "imported":
       return <ImportedStep summary={step.summary} onDone={returnToMenu} />;
-    case "failed":
-      return (
-        <FailedStep
-          error={step.error}
-          onChooseFile={step.operation === "import" ? startImport : undefined}
-          onDone={returnToMenu}
-        />
-      );
+    case "failed": {
+      const { operation, error } = step;
+      const retry =
+        operation === "import"
+          ? { label: t("archive.error.chooseFile"), onPress: startImport }
+          : { label: t("common.retry"), onPress: () => startExport(operation) };
+      return <FailedStep error={error} retry={retry} onDone={returnToMenu} />;
+    }
   }
 }
 

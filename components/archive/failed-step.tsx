@@ -13,12 +13,11 @@ import { describeFailure } from "@/hooks/archive/describe-failure";
 
 type FailedStepProps = {
   error: unknown;
-  /** Absent after a failed export. */
-  onChooseFile?(): void;
+  retry: { label: string; onPress(): void };
   onDone(): void;
 };
 
-export function FailedStep({ error, onChooseFile, onDone }: FailedStepProps): ReactElement {
+export function FailedStep({ error, retry, onDone }: FailedStepProps): ReactElement {
   const { t } = useTranslation();
   const { title, message, location } = describeFailure(t, error);
   return (
@@ -32,7 +31,7 @@ export function FailedStep({ error, onChooseFile, onDone }: FailedStepProps): Re
           <ListRow icon="magnify" label={t("archive.error.location")} description={location} />
         </CardGroup>
       )}
-      {onChooseFile && <Button label={t("archive.error.chooseFile")} onPress={onChooseFile} />}
+      <Button {...retry} />
       <Button variant="secondary" label={t("common.close")} onPress={onDone} />
     </ScrollContent>
   );

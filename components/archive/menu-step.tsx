@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EmptyMenu } from "@/components/archive/empty-menu";
 import { ExportCard } from "@/components/archive/export-card";
 import { OmittedPhotosBanner } from "@/components/archive/omitted-photos-banner";
-import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { ScrollContent } from "@/components/ui/screen";
@@ -22,11 +21,7 @@ function Menu({
 }: MenuStepProps & { counts: ExportCounts }): ReactElement {
   const { t } = useTranslation();
   if (counts.visitCount + counts.savedShrineCount + counts.customShrineCount === 0) {
-    return (
-      <EmptyState title={t("archive.empty.title")} message={t("archive.empty.message")}>
-        <Button icon="tray-arrow-down" label={t("archive.import.action")} onPress={onImport} />
-      </EmptyState>
-    );
+    return <EmptyMenu onImport={onImport} />;
   }
   return (
     <ScrollContent>

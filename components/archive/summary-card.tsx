@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { CardGroup } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import {
   IMPORT_OUTCOMES,
   type ImportSummary,
@@ -21,12 +22,14 @@ const ICONS: Record<RecordKind, IconName> = {
 /** One row for each kind of record that the archive holds. */
 export function SummaryCard({ summary }: { summary: ImportSummary }): ReactElement {
   const { t } = useTranslation();
+  // A line that wraps would part a count from its word.
+  const separator = useIsTextLarge() ? "\n" : " · ";
 
   function describeOutcomes(kind: RecordKind): string {
     return IMPORT_OUTCOMES.flatMap((outcome) => {
       const count = summary[kind][outcome];
       return count ? t(`archive.outcome.${outcome}`, { count }) : [];
-    }).join(" · ");
+    }).join(separator);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
@@ -17,6 +18,8 @@ type WorkingStepProps = { activity: Activity; progress?: JobProgress; onCancel()
 export function WorkingStep({ activity, progress, onCancel }: WorkingStepProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  // A large archive takes minutes, and the automatic screen lock would suspend the job.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const title = t(`archive.working.${activity}`);
   return (
     <ScrollContent>

@@ -12,6 +12,8 @@ import type { Store } from "@/store/store";
 
 export type ExportFormat = "archive" | "csv" | "geoJson";
 
+export type Operation = ExportFormat | "import";
+
 export type Activity = "exporting" | "opening" | "importing";
 
 export type Step =
@@ -20,7 +22,7 @@ export type Step =
   | { name: "exported"; file: ExportedFile & { omittedPhotoCount?: number } }
   | { name: "preview"; preview: ImportPreview; confirm(options: ImportOptions): void }
   | { name: "imported"; summary: ImportSummary }
-  | { name: "failed"; operation: "export" | "import"; error: unknown };
+  | { name: "failed"; operation: Operation; error: unknown };
 
 export type JobContext = {
   store: Store;
@@ -77,6 +79,7 @@ export async function runImport(context: JobContext): Promise<Step> {
     const summary = await importArchive(store, archive, { ...options, signal, onProgress });
     return { name: "imported", summary };
   } finally {
-    await document.close();
+    // A copy that cannot be deleted does not change the import's result.
+    await Promise.allSettled([document.close()]);
   }
 }

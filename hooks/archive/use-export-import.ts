@@ -38,7 +38,7 @@ export function useExportImport(): ExportImport {
   return {
     step,
     async startExport(format) {
-      const lastStep = await runJob("export", (context) => runExport(context, format, csvLabels));
+      const lastStep = await runJob(format, (context) => runExport(context, format, csvLabels));
       if (lastStep?.name === "exported") sharing.mutate(lastStep.file);
     },
     startImport: () => void runJob("import", runImport),

@@ -3,7 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type Job, MENU_STEP, type Step } from "@/hooks/archive/archive-jobs";
+import { type Job, MENU_STEP, type Operation, type Step } from "@/hooks/archive/archive-jobs";
 import { useRuntime } from "@/hooks/runtime/runtime-context";
 import { useConfirmation } from "@/hooks/use-confirmation";
 import { useServices } from "@/platform/services-context";
@@ -11,7 +11,7 @@ import { useServices } from "@/platform/services-context";
 type JobRunner = {
   step: Step;
   /** Resolves to the last step, or to null if the job was aborted or another one was running. */
-  runJob(operation: "export" | "import", job: Job): Promise<Step | null>;
+  runJob(operation: Operation, job: Job): Promise<Step | null>;
   /** Aborts the job if one runs. */
   returnToMenu(): void;
 };
