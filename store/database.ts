@@ -3,7 +3,13 @@ import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import { applyMigrations } from "@/store/migrations/apply-migrations";
 import { MIGRATIONS } from "@/store/migrations/migration-list";
+import { enableReadCache } from "@/store/read-cache";
 import type { SqliteConnection } from "@/store/sqlite-connection";
+import {
+  createCachingExecutor,
+  executeStatement,
+  type StatementExecutor,
+} from "@/store/statements";
 import { runTransaction } from "@/store/transaction";
 
 export type QueryBuilder = SqliteRemoteDatabase;
@@ -34,9 +40,9 @@ const CONNECTION_SETTINGS = `
   PRAGMA cache_size = -16000;
   PRAGMA temp_store = MEMORY;`;
 
-function createQueryBuilder(executeStatement: SqliteConnection["executeStatement"]): QueryBuilder {
+function createQueryBuilder(execute: StatementExecutor): QueryBuilder {
   return drizzle(async (sql, parameters, method) => {
-    const rows = await executeStatement(sql, parameters);
+    const rows = await execute(sql, parameters);
     // For "get" Drizzle expects the first row, or undefined, in place of the row list.
     return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
   });
@@ -57,18 +63,22 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
 
   const mutex = new Mutex();
   const listeners = new Set<(kind: WriteKind) => void>();
-  const writer = createQueryBuilder((sql, parameters) =>
-    connection.executeStatement(sql, parameters),
+  const executeRead = createCachingExecutor(connection);
+  const reader = createQueryBuilder((sql, parameters) =>
+    mutex.runExclusive(() => executeRead(sql, parameters)),
   );
+  const writer = createQueryBuilder((sql, parameters) =>
+    executeStatement(connection, sql, parameters),
+  );
+  const invalidateCachedReads = enableReadCache(reader);
 
   return {
-    reader: createQueryBuilder((sql, parameters) =>
-      mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
-    ),
+    reader,
     async write(kind, callback) {
       const result = await mutex.runExclusive(() =>
         runTransaction(connection, () => callback(writer)),
       );
+      invalidateCachedReads(kind);
       listeners.forEach((listener) => listener(kind));
       return result;
     },

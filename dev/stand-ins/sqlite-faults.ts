@@ -15,12 +15,22 @@ export function injectSqliteFaults(
     });
   }
 
+  async function applyFault(): Promise<void> {
+    while (switches.getState().databaseFault === "stall") await waitForSwitchChange();
+    if (switches.getState().databaseFault === "error") throw new Error("SQLITE_IOERR");
+  }
+
   return {
     ...connection,
-    async executeStatement(sql, parameters) {
-      while (switches.getState().databaseFault === "stall") await waitForSwitchChange();
-      if (switches.getState().databaseFault === "error") throw new Error("SQLITE_IOERR");
-      return connection.executeStatement(sql, parameters);
+    async prepareStatement(sql) {
+      const statement = await connection.prepareStatement(sql);
+      return {
+        ...statement,
+        async execute(parameters) {
+          await applyFault();
+          return statement.execute(parameters);
+        },
+      };
     },
   };
 }

@@ -8,16 +8,17 @@ export async function openSqlite(): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
   return {
     executeScript: (sql) => database.execAsync(sql),
-    async executeStatement(sql, parameters) {
+    async prepareStatement(sql) {
       const statement = await database.prepareAsync(sql);
-      try {
-        // Raw rows keep both columns of a join when they have the same name.
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
+      return {
+        async execute(parameters) {
+          // Raw rows keep both columns of a join when they have the same name.
+          const result =
+            await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+          return result.getAllAsync();
+        },
+        finalize: () => statement.finalizeAsync(),
+      };
     },
     close: () => database.closeAsync(),
   };

@@ -1,4 +1,5 @@
 import type { SqliteConnection } from "@/store/sqlite-connection";
+import { executeStatement } from "@/store/statements";
 import { runTransaction } from "@/store/transaction";
 
 /** Applies each pending script in its own transaction. `user_version` counts the applied ones. */
@@ -6,7 +7,7 @@ export async function applyMigrations(
   connection: SqliteConnection,
   migrations: readonly string[],
 ): Promise<void> {
-  const rows = await connection.executeStatement("PRAGMA user_version", []);
+  const rows = await executeStatement(connection, "PRAGMA user_version");
   const appliedCount = Number(rows[0]?.[0]);
   if (appliedCount > migrations.length) {
     throw new Error(

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { openSqlite } from "@/platform/native/sqlite";
+import { executeStatement } from "@/store/statements";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 
@@ -21,7 +22,7 @@ async function openConnection() {
 test("binds the parameters and returns rows as arrays", async () => {
   const { connection, database, statement } = await openConnection();
 
-  expect(await connection.executeStatement("SELECT ?, ?", ["a", 1])).toEqual([["a", 1]]);
+  expect(await executeStatement(connection, "SELECT ?, ?", ["a", 1])).toEqual([["a", 1]]);
   expect(database.prepareAsync).toHaveBeenCalledWith("SELECT ?, ?");
   expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(["a", 1]);
 });
@@ -30,7 +31,7 @@ test("finalizes a statement that fails", async () => {
   const { connection, statement } = await openConnection();
   statement.executeForRawResultAsync.mockRejectedValue(new Error("SQLITE_FULL"));
 
-  await expect(connection.executeStatement("INSERT", [])).rejects.toThrow("SQLITE_FULL");
+  await expect(executeStatement(connection, "INSERT")).rejects.toThrow("SQLITE_FULL");
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -6,6 +6,7 @@ import {
   getPhotoFileName,
   getThumbnailFileName,
 } from "@/store/photo-files";
+import { executeStatement } from "@/store/statements";
 import { deleteVisit, getVisit } from "@/store/visits";
 import { createFailingConnection } from "@/tests/support/failing-sqlite";
 import { openNodeSqlite } from "@/tests/support/node-sqlite";
@@ -78,7 +79,7 @@ test("an interrupted migration is completed by the next launch", async () => {
   async function readSchema(databasePath: string) {
     const connection = openNodeSqlite(databasePath);
     const database = await openDatabase(connection);
-    const schema = await connection.executeStatement("SELECT sql FROM sqlite_schema", []);
+    const schema = await executeStatement(connection, "SELECT sql FROM sqlite_schema");
     await database.close();
     return schema;
   }

@@ -3,6 +3,7 @@ import { getTableConfig } from "drizzle-orm/sqlite-core";
 import { openDatabase } from "@/store/database";
 import { applyMigrations } from "@/store/migrations/apply-migrations";
 import { MIGRATIONS } from "@/store/migrations/migration-list";
+import { executeStatement } from "@/store/statements";
 import { accounts, SYNCED_TABLES, visitDrafts } from "@/store/user-tables";
 import { getVisit } from "@/store/visits";
 import { openNodeSqlite } from "@/tests/support/node-sqlite";
@@ -13,7 +14,8 @@ test.each([...SYNCED_TABLES, accounts, visitDrafts].map((table) => getTableConfi
     const connection = openNodeSqlite();
     await applyMigrations(connection, MIGRATIONS);
 
-    const migratedColumns = await connection.executeStatement(
+    const migratedColumns = await executeStatement(
+      connection,
       `SELECT name, lower(type), "notnull", pk FROM pragma_table_info(?)`,
       [name],
     );
@@ -64,10 +66,8 @@ test("a script that fails halfway leaves nothing of itself", async () => {
 
   await expect(applyMigrations(connection, scripts)).rejects.toThrow("syntax error");
 
-  expect(await connection.executeStatement("SELECT name FROM sqlite_schema", [])).toEqual([
-    ["first"],
-  ]);
-  expect(await connection.executeStatement("PRAGMA user_version", [])).toEqual([[1]]);
+  expect(await executeStatement(connection, "SELECT name FROM sqlite_schema")).toEqual([["first"]]);
+  expect(await executeStatement(connection, "PRAGMA user_version")).toEqual([[1]]);
 });
 
 test("a database from a newer app is refused", async () => {

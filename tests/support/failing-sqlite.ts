@@ -17,8 +17,10 @@ export function createFailingConnection(connection: SqliteConnection): FailingCo
   return {
     failAfter: (callCount) => void (remainingCount = callCount),
     executeScript: (sql) => forwardCall(() => connection.executeScript(sql)),
-    executeStatement: (sql, parameters) =>
-      forwardCall(() => connection.executeStatement(sql, parameters)),
+    async prepareStatement(sql) {
+      const statement = await connection.prepareStatement(sql);
+      return { ...statement, execute: (values) => forwardCall(() => statement.execute(values)) };
+    },
     close: () => connection.close(),
   };
 }

@@ -1,6 +1,6 @@
-import BetterSqlite from "better-sqlite3";
+import BetterSqlite, { type Statement } from "better-sqlite3";
 
-import type { SqliteConnection, SqlValue } from "@/store/sqlite-connection";
+import type { SqliteConnection, SqliteStatement, SqlValue } from "@/store/sqlite-connection";
 
 /**
  * Rethrows as a plain Error, as expo-sqlite does. The addon keeps the error class of the first
@@ -14,6 +14,19 @@ async function callDriver<Result>(callback: () => Result): Promise<Result> {
   }
 }
 
+function wrapStatement(statement: Statement<SqlValue[], SqlValue[]>): SqliteStatement {
+  return {
+    execute: (parameters) =>
+      callDriver(() => {
+        if (statement.reader) return statement.raw().all(...parameters);
+        statement.run(...parameters);
+        return [];
+      }),
+    // better-sqlite3 finalizes a statement when it is garbage collected.
+    finalize: async () => undefined,
+  };
+}
+
 /** Opens `filePath`, by default a private in-memory database. */
 export function openNodeSqlite(filePath = ":memory:"): SqliteConnection {
   const database = new BetterSqlite(filePath);
@@ -21,13 +34,8 @@ export function openNodeSqlite(filePath = ":memory:"): SqliteConnection {
   database.pragma("foreign_keys = OFF");
   return {
     executeScript: (sql) => callDriver(() => void database.exec(sql)),
-    executeStatement: (sql, parameters) =>
-      callDriver(() => {
-        const statement = database.prepare<[SqlValue[]], SqlValue[]>(sql);
-        if (statement.reader) return statement.raw().all(parameters);
-        statement.run(parameters);
-        return [];
-      }),
+    prepareStatement: (sql) =>
+      callDriver(() => wrapStatement(database.prepare<SqlValue[], SqlValue[]>(sql))),
     close: () => callDriver(() => void database.close()),
   };
 }
