@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import { toRomaji } from "wanakana";
 
 import { STANDARD_KANJI } from "@/model/search/kanji-variants";
@@ -31,6 +32,12 @@ const HEPBURN_SPELLINGS: Record<string, string> = {
   dz: "z",
 };
 const SPELLING_PATTERN = new RegExp(Object.keys(HEPBURN_SPELLINGS).join("|"), "g");
+
+/** A kana with the small kana around it, whose romaji does not depend on its neighbours. */
+const SYLLABLE = /っ*.[ぁぃぅぇぉゃゅょ]*/g;
+
+/** WanaKana is slow per call, and there are few syllables. */
+const romanizeSyllable = memoize((syllable: string) => toRomaji(syllable));
 
 export function isHiragana(text: string): boolean {
   return /^[ぁ-ゖ]+$/.test(text);
@@ -76,7 +83,7 @@ function foldJapanese(text: string): string {
     .replace(/[ぢづゐゑを]/g, (kana) => MODERN_KANA[kana] ?? kana)
     .replace(
       /([ぁ-ゖ])ー+/g,
-      (_, kana: string) => kana + (LONG_VOWEL_KANA[toRomaji(kana).slice(-1)] ?? ""),
+      (_, kana: string) => kana + (LONG_VOWEL_KANA[romanizeSyllable(kana).slice(-1)] ?? ""),
     );
 }
 
@@ -103,5 +110,5 @@ export function removeParticles(text: string): string {
 
 /** Returns the normalized romaji of normalized hiragana. */
 export function romanizeKana(text: string): string {
-  return normalizeSearchText(toRomaji(text));
+  return foldRomaji(text.replace(SYLLABLE, romanizeSyllable));
 }

@@ -65,7 +65,8 @@ export function createSearchPatterns(text: string): string[] {
     "",
   );
   const pattern = unifyParticles(committedText);
-  const patterns = [pattern, committedText];
+  // Many keyboards lack the 咩 of 比咩 ("hime"), so people and the shrines themselves write 比め.
+  const patterns = [pattern, committedText, pattern.replace("比め", "比咩")];
   for (const [ending, completions] of SYLLABLE_COMPLETIONS) {
     if (!ending.test(pattern)) continue;
     patterns.push(...completions.map((letters) => foldRomaji(pattern.replace(ending, letters))));

@@ -3,7 +3,7 @@ import { toKatakana, toRomaji } from "wanakana";
 
 import { STANDARD_KANJI } from "@/model/search/kanji-variants";
 import { createLooseInterpretations } from "@/model/search/loose-search";
-import { normalizeSearchText } from "@/model/search/normalize-search-text";
+import { normalizeSearchText, romanizeKana } from "@/model/search/normalize-search-text";
 import { createSearchPatterns } from "@/model/search/search-patterns";
 import { matchesPatterns, TERM_START } from "@/model/search/search-terms";
 
@@ -76,6 +76,18 @@ describe("normalizeSearchText", () => {
   });
 });
 
+describe("romanizeKana", () => {
+  it("gives the romaji of the whole text, which stored terms hold", () => {
+    const kanaArbitrary = fc.constantFrom(..."あいうおかきしちにふじゃゅょぁぇっんや");
+    fc.assert(
+      fc.property(fc.string({ unit: kanaArbitrary }), (kana) => {
+        expect(romanizeKana(kana)).toBe(normalizeSearchText(toRomaji(kana)));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
 describe("createSearchPatterns", () => {
   it("finds a reading at every keystroke of its kana, Hepburn, Kunrei and wāpuro spellings", () => {
     fc.assert(
@@ -106,6 +118,7 @@ describe("createSearchPatterns", () => {
     ["一之宮神社", "之宮"],
     ["佐佐木神社", "佐々木"],
     ["代々木八幡宮", "代代木"],
+    ["白山比咩神社", "白山比め神社"],
   ])("finds %s by %s", (name, text) => {
     expect(isFoundBy(name, text)).toBe(true);
   });
