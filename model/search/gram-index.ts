@@ -4,18 +4,16 @@ import { forEachBatch } from "@/model/catalogue-batches";
 export type GramField = "name" | "highlight";
 
 /**
- * A substring of the search terms. A rare gram lists all the shrines that hold it. A common one
- * does not; each of its one-character extensions is a gram too. So any text that occurs in a term
- * either is a common gram or starts with a rare one.
+ * A substring of the search terms. Each one-character extension of a common gram is a gram too, so
+ * any text that occurs in a term either is a common gram or starts with a rare one.
  */
-export type Gram = GramStatistics & { shrineNumbers: number[] };
-
-export type GramStatistics = { gram: string; shrineCount: number; isRare: boolean };
+type Gram = { gram: string; shrineCount: number; isRare: boolean; shrineNumbers: number[] };
 
 export type GramIndexOptions = {
   /** A gram that more shrines hold is common. */
   rareGramLimit: number;
-  /** The shrines that a common gram still lists. */
+  /** A gram that more shrines hold lists only those in `alwaysListedNumbers`. */
+  listedGramLimit: number;
   alwaysListedNumbers: Set<number>;
 };
 
@@ -59,14 +57,15 @@ async function groupTermsByGram(
 }
 
 function createGram(gram: string, terms: IndexedTerm[], options: GramIndexOptions): Gram {
-  // Counts a shrine once per term, which is close enough for choosing a query plan.
+  // Counts a shrine once per term, which is close enough for choosing the rarest gram.
   const shrineCount = terms.reduce((sum, term) => sum + term.shrineNumbers.length, 0);
   const isRare = shrineCount <= options.rareGramLimit;
+  const isListed = shrineCount <= options.listedGramLimit;
   const numbers = new Set<number>();
-  if (isRare || options.alwaysListedNumbers.size > 0) {
+  if (isListed || options.alwaysListedNumbers.size > 0) {
     for (const term of terms) {
       for (const number of term.shrineNumbers) {
-        if (isRare || options.alwaysListedNumbers.has(number)) numbers.add(number);
+        if (isListed || options.alwaysListedNumbers.has(number)) numbers.add(number);
       }
     }
   }
@@ -114,30 +113,16 @@ export async function buildGramIndex(
   await saveGrams(unsavedGrams, 1);
 }
 
-function createLookupText(pattern: string): string {
-  return replaceAstralCharacters(pattern).slice(0, MAX_LOOKUP_LENGTH);
-}
+/** Returns `pattern` if it is a common gram, and otherwise the rare grams that it holds. */
+export function listLookupGrams(pattern: string, commonGrams: Set<string>): string[] {
+  const text = replaceAstralCharacters(pattern).slice(0, MAX_LOOKUP_LENGTH);
+  if (commonGrams.has(text)) return [text];
 
-/** Returns the substrings of `pattern` to look up in the index. */
-export function listLookupGrams(pattern: string): string[] {
-  const text = createLookupText(pattern);
   const grams: string[] = [];
   for (let start = 0; start < text.length; start += 1) {
-    for (let end = start + 1; end <= text.length; end += 1) grams.push(text.slice(start, end));
+    let end = start + 1;
+    while (end <= text.length && commonGrams.has(text.slice(start, end))) end += 1;
+    if (end <= text.length) grams.push(text.slice(start, end));
   }
   return grams;
-}
-
-/** Returns `pattern` as a common gram, else its rarest gram, or null when no term holds it. */
-export function selectGram(pattern: string, statistics: GramStatistics[]): GramStatistics | null {
-  const text = createLookupText(pattern);
-  const grams = statistics.filter(({ gram }) => text.includes(gram));
-  const commonGram = grams.find(({ gram, isRare }) => !isRare && gram === text);
-  if (commonGram) return commonGram;
-
-  const rareGrams = grams.filter((gram) => gram.isRare);
-  if (!rareGrams.some(({ gram }) => text.startsWith(gram))) return null;
-  return rareGrams.reduce((rarest, gram) =>
-    gram.shrineCount < rarest.shrineCount ? gram : rarest,
-  );
 }

@@ -1,30 +1,30 @@
 import { sql, type SQL } from "drizzle-orm";
 
 import { convertToUnitVector, type UnitVector } from "@/model/catalogue-blocks";
+import { createKeyGetter, splitIntoOrderedBatches } from "@/model/search/candidate-order";
 import { getSortOrigin, type ShrineCursor, type ShrineQuery } from "@/model/search/shrine-query";
-import type { QueryPlan } from "@/store/catalogue/query-plan";
-import { buildFilterCondition, buildPatternCondition } from "@/store/catalogue/shrine-conditions";
+import { getSearchIndex } from "@/store/catalogue/search-index";
+import { buildCandidateSource, findCandidates } from "@/store/catalogue/shrine-candidates";
+import { buildLimit, buildMatchCondition } from "@/store/catalogue/shrine-conditions";
 import { createCursor, selectSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
+import { cacheUntilCommit } from "@/store/read-cache";
 
-export type PageRequest = {
+type PageRequest = {
   query: ShrineQuery;
-  plan: QueryPlan;
+  patterns: string[];
   cursor: ShrineCursor | null;
   limit: number;
 };
 
 /** Fewer would need a second round from far away, where many blocks are equally near. */
-const MIN_BLOCK_COUNT = 8;
-/** Names are regional, so the nearest blocks may hold fewer matches than the average. */
-const BLOCK_MARGIN_FACTOR = 3;
-const BLOCK_GROWTH_FACTOR = 2;
+const FIRST_BLOCK_COUNT = 10;
+const BLOCK_GROWTH_FACTOR = 3;
 
-export function buildMatchCondition(query: ShrineQuery, { patterns }: QueryPlan): SQL {
-  const filterCondition = buildFilterCondition("shrines", query);
-  if (patterns.length === 0) return filterCondition;
-  return sql`${buildPatternCondition("name_terms", patterns)} and ${filterCondition}`;
-}
+const countBlocks = cacheUntilCommit(async (reader) => {
+  const [blockCount] = await reader.get<[number]>(sql`select count(*) from shrine_blocks`);
+  return blockCount;
+}, "catalogue");
 
 function buildSquaredChord({ x, y, z }: UnitVector): SQL {
   return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z})`;
@@ -51,29 +51,30 @@ function buildBlockSource(
         + iif(dz > half_z, (dz - half_z) * (dz - half_z), 0) as min_distance
       from (select *, abs(x - ${origin.x}) as dx, abs(y - ${origin.y}) as dy,
         abs(z - ${origin.z}) as dz from shrine_blocks)
-      where ${reachesCursor} order by min_distance limit ${blockCount}))
+      where ${reachesCursor} order by min_distance limit ${buildLimit(blockCount)}))
     cross join shrines on number between first_number and last_number
       and ${buildSquaredChord(origin)} < distance_limit`;
 }
 
+function buildSortValue(query: ShrineQuery): SQL {
+  const position = getSortOrigin(query);
+  if (position) return buildSquaredChord(convertToUnitVector(position));
+  return sql.raw(`sort_key_${query.language}`);
+}
+
 function selectPage(
   reader: QueryBuilder,
-  { query, plan, cursor, limit }: PageRequest,
-  sortValue: SQL,
+  { query, patterns, cursor, limit }: PageRequest,
   source: SQL = sql`shrines`,
 ): Promise<SortedShrine[]> {
   const cursorCondition = cursor
-    ? sql`and (sort_value, id) > (${cursor.sortValue}, ${cursor.id})`
+    ? sql`and (sort_value, shrines.id) > (${cursor.sortValue}, ${cursor.id})`
     : undefined;
-  // The subquery sorts only keys, so that summaries are built for one page and no more.
   return selectSummaries(
     reader,
-    sql`sort_value`,
-    sql`from (
-      select number, ${sortValue} as sort_value from ${source}
-      where ${buildMatchCondition(query, plan)} ${cursorCondition}
-      order by sort_value, id limit ${limit}
-    ) cross join shrines using (number) order by sort_value, id`,
+    sql`${buildSortValue(query)} as sort_value`,
+    sql`from ${source} where ${buildMatchCondition(query, patterns)} ${cursorCondition}
+      order by sort_value, shrines.id limit ${buildLimit(limit)}`,
   );
 }
 
@@ -87,16 +88,10 @@ async function selectNearestPage(
   origin: UnitVector,
   blockCount: number,
 ): Promise<SortedShrine[]> {
-  const { plan, cursor, limit } = request;
-  const sortValue = buildSquaredChord(origin);
-  if (blockCount >= plan.blockCount) return selectPage(reader, request, sortValue);
+  const { cursor, limit } = request;
+  if (blockCount >= (await countBlocks(reader))) return selectPage(reader, request);
 
-  const rows = await selectPage(
-    reader,
-    request,
-    sortValue,
-    buildBlockSource(origin, cursor, blockCount),
-  );
+  const rows = await selectPage(reader, request, buildBlockSource(origin, cursor, blockCount));
   if (rows.length === limit) return rows;
   const lastRow = rows.at(-1);
   const laterRows = await selectNearestPage(
@@ -108,28 +103,34 @@ async function selectNearestPage(
   return [...rows, ...laterRows];
 }
 
-function estimateBlockCount({ plan, limit }: PageRequest): number {
-  const matchesPerBlock = plan.matchCount / plan.blockCount;
-  return MIN_BLOCK_COUNT + Math.ceil((BLOCK_MARGIN_FACTOR * limit) / matchesPerBlock);
+/** Orders `candidates` in memory, and reads their rows in batches until the page is full. */
+async function selectCandidatePage(
+  reader: QueryBuilder,
+  request: PageRequest,
+  candidates: number[],
+): Promise<SortedShrine[]> {
+  const getKey = createKeyGetter(await getSearchIndex(reader), request.query);
+  const rows: SortedShrine[] = [];
+  for (const batch of splitIntoOrderedBatches(candidates, getKey, request.limit)) {
+    const limit = request.limit - rows.length;
+    rows.push(...(await selectPage(reader, { ...request, limit }, buildCandidateSource(batch))));
+    if (rows.length === request.limit) break;
+  }
+  return rows;
 }
 
 /**
- * Returns the catalogue's matches after `cursor`. The plan's candidates are read and sorted;
- * without candidates, the shrines are scanned in order until the page is full.
+ * Returns the catalogue's matches after `cursor`. When nothing narrows the catalogue to candidates,
+ * the shrines are scanned in order until the page is full.
  */
-export function selectCataloguePage(
+export async function selectCataloguePage(
   reader: QueryBuilder,
   request: PageRequest,
 ): Promise<SortedShrine[]> {
-  const source = request.plan.candidates?.source;
+  const candidates = await findCandidates(reader, request.query, request.patterns);
+  if (candidates) return selectCandidatePage(reader, request, candidates);
   const position = getSortOrigin(request.query);
-  if (!position) {
-    const sortKey = sql.raw(`sort_key_${request.query.language}`);
-    // The unary plus keeps SQLite from scanning the sort key's index instead of the candidates.
-    return selectPage(reader, request, source ? sql`+${sortKey}` : sortKey, source);
-  }
-  const origin = convertToUnitVector(position);
-  return source
-    ? selectPage(reader, request, buildSquaredChord(origin), source)
-    : selectNearestPage(reader, request, origin, estimateBlockCount(request));
+  return position
+    ? selectNearestPage(reader, request, convertToUnitVector(position), FIRST_BLOCK_COUNT)
+    : selectPage(reader, request);
 }

@@ -1,6 +1,7 @@
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { CatalogueKind, ShrineDetailFields } from "@/model/catalogue";
+import type { CandidateKeys } from "@/model/search/candidate-order";
 import type { GramField } from "@/model/search/gram-index";
 
 export const catalogueMeta = sqliteTable("catalogue_meta", {
@@ -93,6 +94,17 @@ export const searchGrams = sqliteTable("search_grams", {
   shrineCount: integer("shrine_count").notNull(),
   isRare: integer("is_rare", { mode: "boolean" }).notNull(),
   shrineNumbers: text("shrine_numbers", { mode: "json" }).$type<number[]>().notNull(),
+});
+
+/** One row, which a search keeps in memory. */
+export const searchIndex = sqliteTable("search_index", {
+  commonGrams: text("common_grams", { mode: "json" })
+    .$type<Record<GramField, string[]>>()
+    .notNull(),
+  nameRanks: text("name_ranks", { mode: "json" }).$type<CandidateKeys["nameRanks"]>().notNull(),
+  scaledVectors: text("scaled_vectors", { mode: "json" })
+    .$type<CandidateKeys["scaledVectors"]>()
+    .notNull(),
 });
 
 /** A run of neighbouring shrines, with its bounding box as a centre and half extents. */

@@ -14,6 +14,7 @@ import {
   regions,
   shrineRedirects,
 } from "@/store/catalogue/catalogue-tables";
+import { stageSearchIndex } from "@/store/catalogue/search-index";
 import { applyShrineRedirects } from "@/store/catalogue/shrine-redirects";
 import { stageShrines } from "@/store/catalogue/stage-shrines";
 import {
@@ -82,6 +83,7 @@ export async function installCatalogue(
     await stageReferenceData(database, catalogue, downloadedAt);
     await stageShrines(database, catalogue, onProgress);
     await createStagingIndexes(database);
+    await stageSearchIndex(database);
     await database.write("catalogue", async (transaction) => {
       await swapStagingTables(transaction);
       await applyShrineRedirects(transaction);

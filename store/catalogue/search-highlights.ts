@@ -16,9 +16,14 @@ import type {
 } from "@/model/search/shrine-query";
 import type { ShrineSummary } from "@/model/shrine";
 import { findLooseSuggestions } from "@/store/catalogue/loose-suggestions";
-import { findTextCandidates } from "@/store/catalogue/query-plan";
-import { buildFilterCondition, buildPatternCondition } from "@/store/catalogue/shrine-conditions";
+import { buildCandidateSource } from "@/store/catalogue/shrine-candidates";
+import {
+  buildFilterCondition,
+  buildLimit,
+  buildPatternCondition,
+} from "@/store/catalogue/shrine-conditions";
 import { selectSummaries } from "@/store/catalogue/shrine-summary";
+import { buildGramQuery, findNameCandidates } from "@/store/catalogue/text-candidates";
 import type { QueryBuilder } from "@/store/database";
 
 /** `aliases` is null when the name or reading matches. */
@@ -54,15 +59,15 @@ async function selectRankedMatches(
 ): Promise<RankedMatch[]> {
   const aliasPatterns = createAliasPatterns(patterns);
   const typePatterns = createShrineTypePatterns(patterns);
-  const candidates = await findTextCandidates(reader, "highlight", [
-    ...aliasPatterns,
-    ...typePatterns,
-  ]);
+  const isPrefixRequired = SHORT_PHONETIC_TEXT.test(patterns[0] ?? "");
+  const lookupPatterns = isPrefixRequired
+    ? anchorPatterns(aliasPatterns)
+    : [...aliasPatterns, ...typePatterns];
+  const gramQuery = await buildGramQuery(reader, "highlight", lookupPatterns);
 
   const isNameMatch = buildPatternCondition("name_terms", patterns);
   const isSuggested = sql`${buildPatternCondition("alias_terms", aliasPatterns)}
     or prominence >= ${FAMOUS_PROMINENCE} and ${buildPatternCondition("name_terms", typePatterns)}`;
-  const isPrefixRequired = SHORT_PHONETIC_TEXT.test(patterns[0] ?? "");
   const rows = await selectSummaries<string>(
     reader,
     sql`json_object('prominence', prominence, 'score', score, 'aliases', json(iif(is_name_match,
@@ -72,11 +77,12 @@ async function selectRankedMatches(
         prominence + ${PREFIX_BONUS} * iif(${isNameMatch},
           ${buildPatternCondition("name_terms", anchorPatterns(patterns))},
           ${buildPatternCondition("alias_terms", anchorPatterns(aliasPatterns))}) as score
-      from ${candidates.source}
+      from (select distinct value as candidate from (${gramQuery}), json_each(shrine_numbers))
+      cross join shrines on number = candidate
       where iif(is_name_match, prominence >= ${WELL_KNOWN_PROMINENCE}, ${isSuggested})
         and ${isPrefixRequired ? sql`score > prominence` : sql`true`}
         and ${buildFilterCondition("shrines", query)}
-      order by score desc, id limit ${MAX_MATCH_COUNT}
+      order by score desc, id limit ${buildLimit(MAX_MATCH_COUNT)}
     ) cross join shrines using (number) order by score desc, id`,
   );
   return rows.map(({ shrine, value }) => ({ shrine, ...JSON.parse(value) }));
@@ -84,10 +90,11 @@ async function selectRankedMatches(
 
 /** Ignores the filters: text that names a shrine is not reinterpreted because they hide it. */
 async function hasNameMatch(reader: QueryBuilder, patterns: string[]): Promise<boolean> {
-  const candidates = await findTextCandidates(reader, "name", patterns);
-  if (!candidates.isRare) return true;
+  const candidates = await findNameCandidates(reader, patterns);
+  if (!candidates) return true;
   const [hasMatch] = await reader.get<[number]>(sql`select exists (
-    select 1 from ${candidates.source} where ${buildPatternCondition("name_terms", patterns)})`);
+    select 1 from ${buildCandidateSource(candidates)}
+    where ${buildPatternCondition("name_terms", patterns)})`);
   return hasMatch === 1;
 }
 

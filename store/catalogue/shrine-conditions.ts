@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from "drizzle-orm";
+import { or, sql, type SQL } from "drizzle-orm";
 
 import { createSearchPatterns } from "@/model/search/search-patterns";
 import type { ShrineQuery } from "@/model/search/shrine-query";
@@ -8,7 +8,6 @@ import type { ShrineQuery } from "@/model/search/shrine-query";
 
 type ShrineTable = "shrines" | "custom_shrines";
 type IdColumn = `${ShrineTable}.id` | "visits.shrine_id";
-type TermsColumn = "name_terms" | "alias_terms" | "area_terms";
 
 export const VISITED_SHRINE_IDS = sql`select distinct shrine_id from visits where deleted = 0`;
 
@@ -29,11 +28,19 @@ export function buildList(values: (string | number)[]): SQL {
   return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Uses `instr`, in which `%` and `_` are ordinary characters. */
-export function buildPatternCondition(column: TermsColumn, patterns: string[]): SQL {
-  if (patterns.length === 0) return sql`false`;
-  const conditions = patterns.map((pattern) => sql`instr(${sql.raw(column)}, ${pattern}) > 0`);
-  return sql`(${sql.join(conditions, sql` or `)})`;
+/** These use `instr`, in which `%` and `_` are ordinary characters. */
+const SUBSTRING_TESTS = {
+  name_terms: (pattern: string): SQL => sql`instr(name_terms, ${pattern}) > 0`,
+  alias_terms: (pattern: string): SQL => sql`instr(alias_terms, ${pattern}) > 0`,
+  area_terms: (pattern: string): SQL => sql`instr(area_terms, ${pattern}) > 0`,
+};
+
+/** Matches the rows whose `column` holds one of `patterns`. */
+export function buildPatternCondition(
+  column: keyof typeof SUBSTRING_TESTS,
+  patterns: string[],
+): SQL {
+  return or(...patterns.map(SUBSTRING_TESTS[column])) ?? sql`false`;
 }
 
 /** Matches the rows of `shrines` whose name, reading or alias holds one of `patterns`. */
@@ -48,17 +55,28 @@ export function buildNameCondition(text: string): SQL {
   return patterns.length === 0 ? sql`true` : buildTermsCondition(patterns);
 }
 
-/** Matches the rows of `table` that pass every filter of `query` other than its text. */
+/**
+ * Matches the rows of `table` that pass every filter of `query` other than its text. The filters
+ * are parameters, so that one prepared statement serves them all.
+ */
 export function buildFilterCondition(
   table: ShrineTable,
   { prefectureCode, visitedFilter, isSavedOnly }: ShrineQuery,
 ): SQL {
-  const isVisited = buildVisitedCondition(`${table}.id`);
-  const condition = and(
-    prefectureCode === null ? undefined : sql`prefecture_code = ${prefectureCode}`,
-    visitedFilter === "visited" ? isVisited : undefined,
-    visitedFilter === "unvisited" ? sql`not ${isVisited}` : undefined,
-    isSavedOnly ? buildSavedCondition(`${table}.id`) : undefined,
-  );
-  return condition ?? sql`true`;
+  const isVisited = visitedFilter === "all" ? null : Number(visitedFilter === "visited");
+  return sql`coalesce(prefecture_code = ${prefectureCode}, true)
+    and (${isVisited} is null or ${buildVisitedCondition(`${table}.id`)} = ${isVisited})
+    and (not ${Number(isSavedOnly)} or ${buildSavedCondition(`${table}.id`)})`;
+}
+
+/** Matches the rows of `shrines` that pass the filters and whose name holds one of `patterns`. */
+export function buildMatchCondition(query: ShrineQuery, patterns: string[]): SQL {
+  const filterCondition = buildFilterCondition("shrines", query);
+  if (patterns.length === 0) return filterCondition;
+  return sql`${buildPatternCondition("name_terms", patterns)} and ${filterCondition}`;
+}
+
+/** SQLite prepares a statement again on every run if its LIMIT is a bare parameter. */
+export function buildLimit(rowCount: number): SQL {
+  return sql`cast(${rowCount} as integer)`;
 }

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 
 import { calculateSquaredChord, convertToUnitVector } from "@/model/catalogue-blocks";
+import { createSearchPatterns } from "@/model/search/search-patterns";
 import { matchesPatterns } from "@/model/search/search-terms";
 import {
   compareCursors,
@@ -12,24 +13,30 @@ import {
 } from "@/model/search/shrine-query";
 import { createSortKey } from "@/model/search/sort-keys";
 import type { ShrineSummary } from "@/model/shrine";
-import { buildMatchCondition, selectCataloguePage } from "@/store/catalogue/catalogue-page";
-import { planShrineQuery, type QueryPlan } from "@/store/catalogue/query-plan";
-import { buildFilterCondition } from "@/store/catalogue/shrine-conditions";
+import { selectCataloguePage } from "@/store/catalogue/catalogue-page";
+import { buildCandidateSource, findCandidates } from "@/store/catalogue/shrine-candidates";
+import { buildFilterCondition, buildMatchCondition } from "@/store/catalogue/shrine-conditions";
 import {
   createCursor,
   listCustomSummaries,
   type SortedShrine,
 } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
+import { cacheUntilCommit } from "@/store/read-cache";
 
 const PAGE_SIZE = 50;
+
+const hasCustomShrines = cacheUntilCommit(async (reader) => {
+  const rows = await reader.values(sql`select 1 from custom_shrines where deleted = 0 limit 1`);
+  return rows.length > 0;
+});
 
 async function listCustomMatches(
   reader: QueryBuilder,
   query: ShrineQuery,
-  { hasCustomShrines, patterns }: QueryPlan,
+  patterns: string[],
 ): Promise<ShrineSummary[]> {
-  if (!hasCustomShrines) return [];
+  if (!(await hasCustomShrines(reader))) return [];
   const summaries = await listCustomSummaries(
     reader,
     buildFilterCondition("custom_shrines", query),
@@ -51,10 +58,10 @@ export async function listShrines(
   cursor: ShrineCursor | null,
   pageSize = PAGE_SIZE,
 ): Promise<ShrinePage> {
-  const plan = await planShrineQuery(reader, query, pageSize);
+  const patterns = createSearchPatterns(query.text);
   // One extra row tells whether another page follows.
-  const rows = await selectCataloguePage(reader, { query, plan, cursor, limit: pageSize + 1 });
-  const customRows = (await listCustomMatches(reader, query, plan))
+  const rows = await selectCataloguePage(reader, { query, patterns, cursor, limit: pageSize + 1 });
+  const customRows = (await listCustomMatches(reader, query, patterns))
     .map((shrine) => ({ shrine, value: calculateSortValue(shrine, query) }))
     .filter((row) => !cursor || compareCursors(createCursor(row), cursor) > 0);
 
@@ -70,13 +77,13 @@ export async function listShrines(
 
 /** Counts the shrines on all pages of `listShrines`. */
 export async function countShrines(reader: QueryBuilder, query: ShrineQuery): Promise<number> {
-  const plan = await planShrineQuery(reader, query, Infinity);
-  const isUnfiltered = plan.patterns.length === 0 && !hasFilter(query);
+  const patterns = createSearchPatterns(query.text);
+  const candidates = await findCandidates(reader, query, patterns);
   const [catalogueCount] = await reader.get<[number]>(
-    isUnfiltered
+    patterns.length === 0 && !hasFilter(query)
       ? sql`select total(shrine_count) from catalogue_meta`
-      : sql`select count(*) from ${plan.candidates?.source ?? sql`shrines`}
-          where ${buildMatchCondition(query, plan)}`,
+      : sql`select count(*) from ${candidates ? buildCandidateSource(candidates) : sql`shrines`}
+          where ${buildMatchCondition(query, patterns)}`,
   );
-  return catalogueCount + (await listCustomMatches(reader, query, plan)).length;
+  return catalogueCount + (await listCustomMatches(reader, query, patterns)).length;
 }

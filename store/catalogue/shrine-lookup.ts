@@ -6,7 +6,6 @@ import { UNFILTERED_QUERY, type ShrineQuery } from "@/model/search/shrine-query"
 import type { GlossaryEntry, ShrineDetail, ShrineSummary } from "@/model/shrine";
 import { selectCataloguePage } from "@/store/catalogue/catalogue-page";
 import { glossaryEntries, shrineDetails, shrines } from "@/store/catalogue/catalogue-tables";
-import { planShrineQuery } from "@/store/catalogue/query-plan";
 import { buildList, buildSavedCondition } from "@/store/catalogue/shrine-conditions";
 import { listShrines } from "@/store/catalogue/shrine-list";
 import { listCustomSummaries, selectSummaries } from "@/store/catalogue/shrine-summary";
@@ -157,8 +156,12 @@ export async function findNearestPrefectureCode(
   position: Coordinates,
 ): Promise<number | null> {
   const query = createNearestQuery(position);
-  const plan = await planShrineQuery(reader, query, 1);
-  const [nearest] = await selectCataloguePage(reader, { query, plan, cursor: null, limit: 1 });
+  const [nearest] = await selectCataloguePage(reader, {
+    query,
+    patterns: [],
+    cursor: null,
+    limit: 1,
+  });
   if (!nearest) return null;
   const isNear = calculateDistance(position, nearest.shrine) <= MAX_PREFECTURE_DISTANCE_METRES;
   return isNear ? nearest.shrine.prefectureCode : null;

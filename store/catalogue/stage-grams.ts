@@ -12,11 +12,10 @@ type TermIndex = {
 };
 
 const GRAM_FIELDS: GramField[] = ["name", "highlight"];
-/**
- * Reading a rare gram's n shrines should cost no more than scanning for a page of them, which
- * passes shrineCount / n rows per match. The two are equal at n = √(this factor × shrineCount).
- */
-const SCAN_COST_FACTOR = 30;
+/** The limits grow with the square root of the catalogue, which keeps the index near its size. */
+const RARE_NAME_FACTOR = 1.5;
+/** Text that more names hold fills a page after a short scan. */
+const LISTED_NAME_FACTOR = 35;
 /** Text that more aliases hold is too vague to suggest obscure shrines. */
 const RARE_HIGHLIGHT_LIMIT = 120;
 
@@ -49,11 +48,13 @@ export async function stageGrams(
 ): Promise<void> {
   const options: Record<GramField, GramIndexOptions> = {
     name: {
-      rareGramLimit: Math.sqrt(SCAN_COST_FACTOR * shrineCount),
+      rareGramLimit: RARE_NAME_FACTOR * Math.sqrt(shrineCount),
+      listedGramLimit: LISTED_NAME_FACTOR * Math.sqrt(shrineCount),
       alwaysListedNumbers: new Set(),
     },
     highlight: {
       rareGramLimit: RARE_HIGHLIGHT_LIMIT,
+      listedGramLimit: RARE_HIGHLIGHT_LIMIT,
       alwaysListedNumbers: termIndex.wellKnownNumbers,
     },
   };

@@ -17,7 +17,7 @@ const UNIQUE_INDEXES: [SQLiteTable, SQLiteColumn[]][] = [
   [shrines, [shrines.sortKeyJa, shrines.id, shrines.nameTerms]],
   [shrines, [shrines.sortKeyEn, shrines.id, shrines.nameTerms]],
   [shrines, [shrines.prefectureCode, shrines.number]],
-  [searchGrams, [searchGrams.field, searchGrams.gram]],
+  [searchGrams, [searchGrams.field, searchGrams.gram, searchGrams.shrineCount]],
 ];
 
 export function getStagingName(table: SQLiteTable): Name {

@@ -1,0 +1,54 @@
+import { sql, type SQL } from "drizzle-orm";
+import { compact } from "es-toolkit";
+
+import type { ShrineQuery } from "@/model/search/shrine-query";
+import { SAVED_SHRINE_IDS, VISITED_SHRINE_IDS } from "@/store/catalogue/shrine-conditions";
+import { findNameCandidates } from "@/store/catalogue/text-candidates";
+import type { QueryBuilder } from "@/store/database";
+import { cacheUntilCommit } from "@/store/read-cache";
+
+async function selectNumbers(reader: QueryBuilder, condition: SQL): Promise<Set<number>> {
+  // One JSON value leaves SQLite faster than a row for each shrine.
+  const [json] = await reader.get<[string]>(
+    sql`select json_group_array(number) from shrines where ${condition}`,
+  );
+  return new Set<number>(JSON.parse(json));
+}
+
+const getVisitedNumbers = cacheUntilCommit((reader) =>
+  selectNumbers(reader, sql`id in (${VISITED_SHRINE_IDS})`),
+);
+
+const getSavedNumbers = cacheUntilCommit((reader) =>
+  selectNumbers(reader, sql`id in (${SAVED_SHRINE_IDS})`),
+);
+
+/**
+ * Returns the numbers of catalogue shrines that include every match, or null when neither the text
+ * nor a filter narrows the catalogue.
+ */
+export async function findCandidates(
+  reader: QueryBuilder,
+  { visitedFilter, isSavedOnly, prefectureCode }: ShrineQuery,
+  patterns: string[],
+): Promise<number[] | null> {
+  const filterSets = compact([
+    isSavedOnly && (await getSavedNumbers(reader)),
+    visitedFilter === "visited" && (await getVisitedNumbers(reader)),
+    prefectureCode !== null &&
+      (await selectNumbers(reader, sql`prefecture_code = ${prefectureCode}`)),
+  ]);
+  const textNumbers = patterns.length > 0 ? await findNameCandidates(reader, patterns) : null;
+  const numbers = textNumbers ?? (filterSets[0] && [...filterSets[0]]);
+  if (!numbers) return null;
+
+  const excludedSet = visitedFilter === "unvisited" ? await getVisitedNumbers(reader) : null;
+  return numbers.filter(
+    (number) => filterSets.every((set) => set.has(number)) && !excludedSet?.has(number),
+  );
+}
+
+/** Builds a FROM clause. SQLite never reorders a cross join, so `numbers` drive the query. */
+export function buildCandidateSource(numbers: number[]): SQL {
+  return sql`json_each(${JSON.stringify(numbers)}) cross join shrines on number = value`;
+}

@@ -1,0 +1,36 @@
+import { sql, type SQL } from "drizzle-orm";
+import { uniq } from "es-toolkit";
+
+import { listLookupGrams, type GramField } from "@/model/search/gram-index";
+import { getSearchIndex } from "@/store/catalogue/search-index";
+import type { QueryBuilder } from "@/store/database";
+
+/**
+ * Builds a query for the `shrine_numbers` of each pattern's rarest gram. A gram that is absent from
+ * the index sorts first, so that its pattern selects no row.
+ */
+export async function buildGramQuery(
+  reader: QueryBuilder,
+  field: GramField,
+  patterns: string[],
+): Promise<SQL> {
+  const { commonGrams } = await getSearchIndex(reader);
+  const gramLists = patterns.map((pattern) => listLookupGrams(pattern, commonGrams[field]));
+  return sql`select shrine_numbers from search_grams where rowid in (
+    select (
+      select search_grams.rowid from json_each(gram_list.value) as lookup
+      left join search_grams on field = ${field} and gram = lookup.value
+      order by shrine_count limit 1)
+    from json_each(${JSON.stringify(gramLists)}) as gram_list)`;
+}
+
+/** Returns the shrines whose name may hold one of `patterns`, or null when too many do to list. */
+export async function findNameCandidates(
+  reader: QueryBuilder,
+  patterns: string[],
+): Promise<number[] | null> {
+  const rows = await reader.values<[string]>(await buildGramQuery(reader, "name", patterns));
+  const lists = rows.map(([json]): number[] => JSON.parse(json));
+  if (lists.some((numbers) => numbers.length === 0)) return null;
+  return lists.length > 1 ? uniq(lists.flat()) : (lists[0] ?? []);
+}
