@@ -68,7 +68,7 @@ defineScene("editor-waiting-draft", async (app, capture) => {
   await capture("editor-camera-denied", app.getButton("common.openSettings"));
   await pickFromGallery(app, [
     await createImageFile({ exifDateTime: "2024:05:16 10:52:38" }),
-    await createUnreadableImageFile(),
+    createUnreadableImageFile(),
   ]);
   await app.getText("photo.failure.unreadable").waitFor();
   await capture("editor-unreadable-photo", getPhotoTile(app, 1, 1));

@@ -1,4 +1,4 @@
-import fs from "node:fs/promises";
+import { readFileSync } from "node:fs";
 
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
@@ -70,7 +70,7 @@ describe("export", () => {
 
     await pressButton(/表計算/);
 
-    const text = await fs.readFile((await waitForSharedFile(app)).filePath, "utf8");
+    const text = readFileSync((await waitForSharedFile(app)).filePath, "utf8");
     expect(text).toMatch(/^\ufeff参拝日,神社名,/);
     expect(text).toMatch(
       /2025-01-01,伏見稲荷大社,Fushimi Inari Taisha,京都府,京都市伏見区,\d,初詣,/,

@@ -1,14 +1,15 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { strToU8 } from "fflate";
 
 import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
 import { countUserData } from "@/store/user-data";
 import { deleteVisit } from "@/store/visits";
-import { rewriteManifest, writeTemporaryFile } from "@/tests/support/archive-edits";
+import { rewriteManifest } from "@/tests/support/archive-edits";
 import { addCollection, createMemoryDocument, exportBytes } from "@/tests/support/archive-files";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp, type RenderAppOptions, type RenderedApp } from "@/tests/support/render-app";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
+import { writeTemporaryFile } from "@/tests/support/temporary-files";
 import { createTestStore } from "@/tests/support/test-store";
 
 const seed: RenderAppOptions["seed"] = {
@@ -28,7 +29,7 @@ function renderScreen(options: RenderAppOptions = {}) {
 }
 
 async function chooseArchive(app: RenderedApp, file: Uint8Array) {
-  app.documents.pickedFilePath = await writeTemporaryFile(file);
+  app.documents.pickedFilePath = writeTemporaryFile("archive.zip", file);
   await pressButton(/Import an archive/);
 }
 
@@ -60,7 +61,7 @@ describe("import", () => {
   test("says when the archive holds nothing new", async () => {
     const app = await renderScreen({ seed });
 
-    await chooseArchive(app, await exportBytes(app.store));
+    await chooseArchive(app, await act(() => exportBytes(app.store)));
 
     expect(await screen.findByText("Nothing new to import")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Import" })).toBeNull();
@@ -68,7 +69,7 @@ describe("import", () => {
 
   test("brings back a deleted visit only when the user asks", async () => {
     const app = await renderScreen({ seed });
-    const file = await exportBytes(app.store);
+    const file = await act(() => exportBytes(app.store));
     await deleteVisit(app.store, getSeedVisitId(0));
     await chooseArchive(app, file);
     expect(await screen.findByRole("button", { name: "Import" })).toBeDisabled();

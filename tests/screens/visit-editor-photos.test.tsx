@@ -21,7 +21,9 @@ import {
 async function renderWithPhotos(...widths: number[]) {
   const app = await renderNewVisit();
   await selectRating(4);
-  await addPhotos(app, await Promise.all(widths.map((width) => createSmallImage({ width }))));
+  const images = [];
+  for (const width of widths) images.push(await createSmallImage({ width }));
+  await addPhotos(app, images);
   return app;
 }
 
@@ -59,7 +61,7 @@ describe("adding", () => {
   test("an unreadable image is reported and the others are added", async () => {
     const app = await renderNewVisit();
 
-    await addPhotos(app, [await createUnreadableImageFile(), await createSmallImage()], 1);
+    await addPhotos(app, [createUnreadableImageFile(), await createSmallImage()], 1);
 
     expect(screen.getByText("Couldn’t add a photo")).toBeOnTheScreen();
     expect(screen.getByText(/The file is damaged/)).toBeOnTheScreen();

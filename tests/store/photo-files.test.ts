@@ -68,7 +68,7 @@ describe("createPhoto", () => {
   });
 
   test("names an unreadable image as the cause", async () => {
-    const { uri } = await createUnreadableImageFile();
+    const { uri } = createUnreadableImageFile();
 
     await expect(createPhoto(store, uri, { takenAt: null })).rejects.toMatchObject({
       cause: "unreadable",

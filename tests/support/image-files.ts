@@ -1,13 +1,10 @@
-import { randomUUID } from "node:crypto";
-import fs from "node:fs/promises";
-import path from "node:path";
 import { pathToFileURL } from "node:url";
 
 import sharp from "sharp";
 
 import type { PickedImage } from "@/platform/file-services";
 
-import { createTemporaryDirectory } from "./temporary-files";
+import { writeTemporaryFile } from "./temporary-files";
 
 export type ImageFile = PickedImage & { filePath: string };
 
@@ -31,13 +28,12 @@ const GPS_TAGS = {
   GPSLongitude: "135/1 46/1 22/1",
 };
 
-async function writeImageFile(
+function writeImageFile(
   extension: string,
   content: Uint8Array | string,
   exifDateTime: string | null,
-): Promise<ImageFile> {
-  const filePath = path.join(createTemporaryDirectory(), `${randomUUID()}.${extension}`);
-  await fs.writeFile(filePath, content);
+): ImageFile {
+  const filePath = writeTemporaryFile(`image.${extension}`, content);
   return { filePath, uri: pathToFileURL(filePath).href, exifDateTime };
 }
 
@@ -62,6 +58,6 @@ export async function createImageFile(options: ImageFileOptions = {}): Promise<I
   return writeImageFile(format, bytes, exifDateTime);
 }
 
-export function createUnreadableImageFile(): Promise<ImageFile> {
+export function createUnreadableImageFile(): ImageFile {
   return writeImageFile("jpeg", "This is not an image.", null);
 }

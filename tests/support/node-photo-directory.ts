@@ -1,4 +1,5 @@
 import { Blob } from "node:buffer";
+import { readdirSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
@@ -26,7 +27,8 @@ export function createNodePhotoDirectory(
   const photoDirectory: NodePhotoDirectory = {
     isDiskFull: false,
     getUri: (fileName) => pathToFileURL(getPath(fileName)).href,
-    listFileNames: async () => [...(await fs.readdir(directory))].sort(),
+    // Synchronous, so that a running app cannot update outside act while a test lists the files.
+    listFileNames: async () => [...readdirSync(directory)].sort(),
     async moveFile(temporaryUri, fileName) {
       assertFreeSpace();
       await fs.rename(fileURLToPath(temporaryUri), getPath(fileName));

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -8,6 +8,13 @@ export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), "yashiro-"));
   directories.push(directory);
   return directory;
+}
+
+/** Returns the path of the new file, which has a directory of its own. */
+export function writeTemporaryFile(fileName: string, content: Uint8Array | string): string {
+  const filePath = path.join(createTemporaryDirectory(), fileName);
+  writeFileSync(filePath, content);
+  return filePath;
 }
 
 /** Jest calls this after each test file; a script calls it before it exits. */

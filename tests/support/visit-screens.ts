@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
 
 import type { SeedVisit } from "@/dev/demo/seed";
 import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
@@ -55,8 +55,9 @@ export function enterNotes(notes: string) {
   fireEvent.changeText(screen.getByLabelText("Notes"), notes);
 }
 
-export function createSmallImage(options: ImageFileOptions = {}) {
-  return createImageFile({ width: 80, height: 60, ...options });
+/** The app keeps updating while the image is encoded, so this runs in `act`. Calls must not overlap. */
+export async function createSmallImage(options: ImageFileOptions = {}) {
+  return act(() => createImageFile({ width: 80, height: 60, ...options }));
 }
 
 /** Picks `images` in the gallery and waits until the editor holds `expectedCount` photos. */
