@@ -34,7 +34,7 @@ const UI_IMPORTS = ["hooks", "store", "platform", "model", "constants", "locales
 const LAYERS = {
   app: { imports: ["components", ...UI_IMPORTS] },
   components: { imports: UI_IMPORTS, typeImports: ["sync", "api"] },
-  hooks: { imports: [...UI_IMPORTS, "sync", "api"], typeImports: ["components"] },
+  hooks: { imports: [...UI_IMPORTS, "sync", "api"] },
   platform: { imports: ["model", "constants", "assets"], typeImports: ["store"] },
   sync: { imports: ["store", "api", "model"], typeImports: ["platform"], banned: [REACT_IMPORT] },
   store: { imports: ["model", "assets"], typeImports: ["platform"], banned: [REACT_IMPORT] },
