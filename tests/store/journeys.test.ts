@@ -15,10 +15,10 @@ import { deleteVisit } from "@/store/visits";
 import {
   createJournalStore,
   CUSTOM_SHRINE,
-  readAllPages,
   shiftDate,
   UNLISTED_SHRINE,
 } from "@/tests/support/journal-store";
+import { readAllPages } from "@/tests/support/read-all-pages";
 
 function createStoreWithDates(dates: string[]) {
   return createJournalStore({

@@ -12,10 +12,10 @@ import { deleteVisit } from "@/store/visits";
 import {
   createJournalStore,
   CUSTOM_SHRINE,
-  readAllPages,
   shiftDate,
   UNLISTED_SHRINE,
 } from "@/tests/support/journal-store";
+import { readAllPages } from "@/tests/support/read-all-pages";
 
 async function listVisits(store: Store, filter: Partial<VisitFilter> = {}) {
   const pages = await readAllPages<VisitCursor, VisitPage>((cursor) =>

@@ -11,10 +11,10 @@ import {
   type CustomShrineEdit,
 } from "@/store/custom-shrines";
 import type { Store } from "@/store/store";
-import { saveVisit } from "@/store/visits";
 
+import { readAllPages } from "./read-all-pages";
 import { createTestStore } from "./test-store";
-import { SHRINE_SNAPSHOT } from "./visit-edits";
+import { recordVisit } from "./visit-edits";
 
 export type ShrineFields = Parameters<typeof createCatalogueShrine>[0];
 
@@ -36,16 +36,8 @@ export async function createCatalogueStore(
   return store;
 }
 
-export async function visitShrine(store: Store, shrineId: string) {
-  const id = store.createUuid();
-  await saveVisit(store, {
-    id,
-    shrineId,
-    shrineSnapshot: SHRINE_SNAPSHOT,
-    content: { visitDate: "2024-05-16", rating: 4, notes: "", tags: [], photos: [] },
-    removedPhotoIds: [],
-  });
-  return id;
+export function visitShrine(store: Store, shrineId: string) {
+  return recordVisit(store, {}, shrineId);
 }
 
 export async function addCustomShrine(store: Store, fields: Partial<CustomShrineEdit> = {}) {
@@ -61,16 +53,11 @@ export async function addCustomShrine(store: Store, fields: Partial<CustomShrine
   return id;
 }
 
-export async function listAllPages(store: Store, fields: Partial<ShrineQuery>, pageSize?: number) {
-  const pages: ShrinePage[] = [];
-  let cursor: ShrinePage["nextCursor"] = null;
-  do {
-    const query = { ...UNFILTERED_QUERY, ...fields };
-    const page: ShrinePage = await listShrines(store.database.reader, query, cursor, pageSize);
-    pages.push(page);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return pages;
+export function listAllPages(store: Store, fields: Partial<ShrineQuery>, pageSize?: number) {
+  const query = { ...UNFILTERED_QUERY, ...fields };
+  return readAllPages((cursor: ShrinePage["nextCursor"]) =>
+    listShrines(store.database.reader, query, cursor, pageSize),
+  );
 }
 
 export async function listShrineIds(store: Store, fields: Partial<ShrineQuery>, pageSize?: number) {

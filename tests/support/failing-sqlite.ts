@@ -1,6 +1,6 @@
 import type { SqliteConnection } from "@/store/sqlite-connection";
 
-export type FailingConnection = SqliteConnection & {
+type FailingConnection = SqliteConnection & {
   /** Lets `callCount` more calls through, then fails all, as if the process had been killed. */
   failAfter(callCount: number): void;
 };

@@ -15,6 +15,7 @@ import type { PlatformServices } from "@/platform/services";
 import type { MapViewProps } from "@/platform/views";
 
 import { FakeDatePicker, FakeMapView, FakePager } from "./fake-views";
+import { createMemoryTokenStorage } from "./memory-token-storage";
 import { createNodeDocuments } from "./node-documents";
 import { createNodeImages } from "./node-images";
 import { createNodePhotoDirectory } from "./node-photo-directory";
@@ -29,7 +30,7 @@ export type FakePhoneOptions = {
   apiUrl?: string;
 };
 
-function createHttp(apiUrl: string | undefined): AxiosInstance {
+function createHttpClient(apiUrl: string | undefined): AxiosInstance {
   if (apiUrl) return createAxios({ baseURL: apiUrl, adapter: "http", proxy: false });
   return createAxios({
     adapter: (config) =>
@@ -45,13 +46,12 @@ export function createFakePhone({ switches = {}, apiUrl }: FakePhoneOptions = {}
   const documents = createNodeDocuments();
   /** The next pick takes `pickedImages`; the next launch takes `interruptedImages`. */
   const picker = { pickedImages: [] as PickedImage[], interruptedImages: [] as PickedImage[] };
-  let token: string | null = null;
 
   const photoDirectory = createNodePhotoDirectory();
   photoDirectory.isDiskFull = device.switches.getState().isDiskFull;
   device.switches.subscribe(({ isDiskFull }) => (photoDirectory.isDiskFull = isDiskFull));
 
-  const http = createHttp(apiUrl);
+  const http = createHttpClient(apiUrl);
   failRequestsWhileOffline(http, device);
 
   function MapView(props: MapViewProps) {
@@ -75,11 +75,7 @@ export function createFakePhone({ switches = {}, apiUrl }: FakePhoneOptions = {}
     location: device.location,
     network: device.network,
     photoDirectory,
-    tokenStorage: {
-      getToken: async () => token,
-      setToken: async (newToken) => void (token = newToken),
-      deleteToken: async () => void (token = null),
-    },
+    tokenStorage: createMemoryTokenStorage(),
     views: { DatePicker: FakeDatePicker, MapView, Menu, Pager: FakePager, Tabs },
   };
 

@@ -24,11 +24,3 @@ export async function createJournalStore(seed: Seed) {
 export function shiftDate(date: string, dayCount: number) {
   return convertToCalendarDate(addDays(parseISO(date), dayCount));
 }
-
-export async function readAllPages<Cursor, Page extends { nextCursor: Cursor | null }>(
-  readPage: (cursor: Cursor | null) => Promise<Page>,
-) {
-  const pages = [await readPage(null)];
-  while (pages.at(-1)!.nextCursor !== null) pages.push(await readPage(pages.at(-1)!.nextCursor));
-  return pages;
-}

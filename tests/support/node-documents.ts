@@ -6,7 +6,7 @@ import type { DocumentReader, DocumentService } from "@/platform/file-services";
 
 import { createTemporaryDirectory } from "./temporary-files";
 
-export type NodeDocuments = DocumentService & {
+type NodeDocuments = DocumentService & {
   /** The file that `pickDocument` returns; null stands for a cancelled picker. */
   pickedFilePath: string | null;
   sharedFiles: { filePath: string; mimeType: string }[];

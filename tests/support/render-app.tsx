@@ -99,7 +99,6 @@ export async function renderApp(options: RenderAppOptions = {}) {
     picker: phone.picker,
     getShrineId,
     getHandoffs: phone.device.handoffs.getState,
-    returnToForeground: () => act(async () => returnToForeground()),
     setSwitches: (changes: Partial<DeviceSwitches>) =>
       act(async () => {
         phone.device.switches.setState(changes);

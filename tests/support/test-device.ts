@@ -1,26 +1,19 @@
 import { create } from "axios";
 
-import type { TokenStorage } from "@/platform/device-services";
 import { getPhotoFileName } from "@/store/photo-files";
 import { isLiveVisit, visits } from "@/store/user-tables";
 import { attachPhotos } from "@/store/visits";
 import type { ChooseLocalData } from "@/sync/account-actions";
 import { createSyncEngine } from "@/sync/sync-engine";
-import { createTestStore, type TestStoreOptions } from "@/tests/support/test-store";
+
+import { createMemoryTokenStorage } from "./memory-token-storage";
+import { createTestStore, type TestStoreOptions } from "./test-store";
 
 export type Backend = { apiUrl: string; waitForCode(email: string): Promise<string> };
 
 export type TestDevice = Awaited<ReturnType<typeof startTestDevice>>;
 
 export type TestDeviceOptions = TestStoreOptions & { concurrency?: number; token?: string };
-
-function createTokenStorage(token: string | null): TokenStorage {
-  return {
-    getToken: async () => token,
-    setToken: async (value) => void (token = value),
-    deleteToken: async () => void (token = null),
-  };
-}
 
 const refuseChoice: ChooseLocalData = () => {
   throw new Error("chooseLocalData was not expected to be called.");
@@ -31,7 +24,7 @@ export async function startTestDevice(backend: Backend, options: TestDeviceOptio
   const clock = { offsetMs: 0 };
   const store = await createTestStore({ getTime: () => Date.now() + clock.offsetMs, ...options });
   const http = create({ baseURL: backend.apiUrl, proxy: false });
-  const tokenStorage = createTokenStorage(options.token ?? null);
+  const tokenStorage = createMemoryTokenStorage(options.token);
   let isOnline = true;
   let networkListener: ((isOnline: boolean) => void) | undefined;
 

@@ -19,11 +19,15 @@ export async function createSmallPhoto(store: Store, color?: string): Promise<Ph
 }
 
 /** Saves a new visit and returns its id. */
-export async function recordVisit(store: Store, content: Partial<VisitContent> = {}) {
+export async function recordVisit(
+  store: Store,
+  content: Partial<VisitContent> = {},
+  shrineId = "fushimi-inari",
+) {
   const id = store.createUuid();
   await saveVisit(store, {
     id,
-    shrineId: "fushimi-inari",
+    shrineId,
     shrineSnapshot: SHRINE_SNAPSHOT,
     content: { visitDate: "2024-05-16", rating: 4, notes: "", tags: [], photos: [], ...content },
     removedPhotoIds: [],
