@@ -2,12 +2,15 @@ import { and, or, sql, type SQL } from "drizzle-orm";
 
 import { createLooseInterpretations, type SearchToken } from "@/model/search/loose-search";
 import type { SearchSuggestion, ShrineQuery } from "@/model/search/shrine-query";
+import { buildCandidateSource } from "@/store/catalogue/shrine-candidates";
 import {
   buildFilterCondition,
+  buildLimit,
   buildPatternCondition,
   buildTermsCondition,
 } from "@/store/catalogue/shrine-conditions";
 import { selectSummaries } from "@/store/catalogue/shrine-summary";
+import { findTermCandidates } from "@/store/catalogue/text-candidates";
 import type { QueryBuilder } from "@/store/database";
 
 const MAX_SUGGESTION_COUNT = 50;
@@ -35,13 +38,15 @@ export async function findLooseSuggestions(
   const shortestPatterns = patterns.filter(
     (pattern) => !patterns.some((other) => other !== pattern && pattern.includes(other)),
   );
+  const candidates = await findTermCandidates(reader, shortestPatterns);
   const rows = await selectSummaries(
     reader,
     sql`+prominence as rank`,
-    sql`from shrines cross join shrine_details using (number)
+    sql`from ${buildCandidateSource(candidates)} cross join shrine_details using (number)
       where ${buildTermsCondition(shortestPatterns)} and ${buildFilterCondition("shrines", query)}
         and ${or(...interpretations.map(buildInterpretationCondition))}
-      order by rank desc, ${sql.raw(`sort_key_${query.language}`)} limit ${MAX_SUGGESTION_COUNT}`,
+      order by rank desc, ${sql.raw(`sort_key_${query.language}`)}
+      limit ${buildLimit(MAX_SUGGESTION_COUNT)}`,
   );
   return rows.map(({ shrine }) => ({ shrine, matchedAlias: null, strength: "strong" }));
 }

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { partition } from "es-toolkit";
+import { partition, uniqBy } from "es-toolkit";
 
 import { FAMOUS_PROMINENCE, WELL_KNOWN_PROMINENCE } from "@/model/catalogue";
 import {
@@ -24,6 +24,7 @@ import {
 } from "@/store/catalogue/shrine-conditions";
 import { selectSummaries } from "@/store/catalogue/shrine-summary";
 import { buildGramQuery, findNameCandidates } from "@/store/catalogue/text-candidates";
+import { findTypoSuggestions } from "@/store/catalogue/typo-suggestions";
 import type { QueryBuilder } from "@/store/database";
 
 /** `aliases` is null when the name or reading matches. */
@@ -99,7 +100,7 @@ async function hasNameMatch(reader: QueryBuilder, patterns: string[]): Promise<b
 }
 
 /**
- * Returns loose suggestions unless the text names a shrine. Several Latin words have to start the
+ * Reinterprets or corrects the text unless it names a shrine. Several Latin words have to start the
  * name, since "hikawa omiya" is also inside Ochikawa Omiya Jinja.
  */
 async function findFallbackSuggestions(
@@ -109,8 +110,13 @@ async function findFallbackSuggestions(
 ): Promise<SearchSuggestion[]> {
   const namePatterns = SEVERAL_LATIN_WORDS.test(query.text) ? anchorPatterns(patterns) : patterns;
   if (await hasNameMatch(reader, namePatterns)) return [];
-  const suggestions = await findLooseSuggestions(reader, query);
-  return suggestions.filter(({ shrine }) => !matchesPatterns(shrine.nameEn, patterns));
+  const suggestions = [
+    ...(await findTypoSuggestions(reader, query, patterns[0] ?? "")),
+    ...(await findLooseSuggestions(reader, query)),
+  ];
+  return uniqBy(suggestions, ({ shrine }) => shrine.id).filter(
+    ({ shrine }) => !matchesPatterns(shrine.nameEn, patterns),
+  );
 }
 
 /** Prefers an alias in the script that was typed: "shimogamo" shows the Latin one. */

@@ -48,7 +48,9 @@ export async function findCandidates(
   );
 }
 
-/** Builds a FROM clause. SQLite never reorders a cross join, so `numbers` drive the query. */
-export function buildCandidateSource(numbers: number[]): SQL {
-  return sql`json_each(${JSON.stringify(numbers)}) cross join shrines on number = value`;
+/** Builds a FROM clause for the shrines of `numbers`, or for all when it is null. */
+export function buildCandidateSource(numbers: number[] | null): SQL {
+  if (!numbers) return sql`shrines`;
+  // SQLite never reorders a cross join, so the numbers drive the query.
+  return sql`json_each(${JSON.stringify(numbers)}) cross join shrines on shrines.number = value`;
 }

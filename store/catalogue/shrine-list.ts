@@ -82,7 +82,7 @@ export async function countShrines(reader: QueryBuilder, query: ShrineQuery): Pr
   const [catalogueCount] = await reader.get<[number]>(
     patterns.length === 0 && !hasFilter(query)
       ? sql`select total(shrine_count) from catalogue_meta`
-      : sql`select count(*) from ${candidates ? buildCandidateSource(candidates) : sql`shrines`}
+      : sql`select count(*) from ${buildCandidateSource(candidates)}
           where ${buildMatchCondition(query, patterns)}`,
   );
   return catalogueCount + (await listCustomMatches(reader, query, patterns)).length;

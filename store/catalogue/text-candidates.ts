@@ -1,12 +1,12 @@
 import { sql, type SQL } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { union, uniq } from "es-toolkit";
 
 import { listLookupGrams, type GramField } from "@/model/search/gram-index";
 import { getSearchIndex } from "@/store/catalogue/search-index";
 import type { QueryBuilder } from "@/store/database";
 
 /**
- * Builds a query for the `shrine_numbers` of each pattern's rarest gram. A gram that is absent from
+ * Builds a query for each pattern's rarest gram. A gram that is absent from
  * the index sorts first, so that its pattern selects no row.
  */
 export async function buildGramQuery(
@@ -16,7 +16,7 @@ export async function buildGramQuery(
 ): Promise<SQL> {
   const { commonGrams } = await getSearchIndex(reader);
   const gramLists = patterns.map((pattern) => listLookupGrams(pattern, commonGrams[field]));
-  return sql`select shrine_numbers from search_grams where rowid in (
+  return sql`select shrine_numbers, is_rare from search_grams where rowid in (
     select (
       select search_grams.rowid from json_each(gram_list.value) as lookup
       left join search_grams on field = ${field} and gram = lookup.value
@@ -33,4 +33,21 @@ export async function findNameCandidates(
   const lists = rows.map(([json]): number[] => JSON.parse(json));
   if (lists.some((numbers) => numbers.length === 0)) return null;
   return lists.length > 1 ? uniq(lists.flat()) : (lists[0] ?? []);
+}
+
+/** As `findNameCandidates`, for the shrines whose name or alias may hold one of `patterns`. */
+export async function findTermCandidates(
+  reader: QueryBuilder,
+  patterns: string[],
+): Promise<number[] | null> {
+  const nameNumbers = await findNameCandidates(reader, patterns);
+  const rows = await reader.values<[json: string, isRare: number]>(
+    await buildGramQuery(reader, "highlight", patterns),
+  );
+  // A common gram of the aliases lists only the well-known shrines.
+  if (!nameNumbers || rows.some(([, isRare]) => !isRare)) return null;
+  return union(
+    nameNumbers,
+    rows.flatMap(([json]): number[] => JSON.parse(json)),
+  );
 }

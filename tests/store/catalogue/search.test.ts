@@ -222,6 +222,22 @@ describe("suggestions", () => {
     ]);
   });
 
+  it.each([
+    ["fushimi inary", "fushimi"],
+    ["fushmi inary", "fushimi"],
+    ["turugoka", "tsurugaoka"],
+    ["shimogano", "kamo"],
+  ])("offers the well-known shrine that %s misspells", async (text, expectedId) => {
+    expect((await listSectionIds(text))[0].slice(0, 2)).toEqual(["suggestions", expectedId]);
+  });
+
+  it.each(["kasma", "kinkakuji", "shiogoma"])(
+    "does not correct %s, which is short, far from every name or near an obscure one",
+    async (text) => {
+      expect(await listSectionIds(text)).toEqual([]);
+    },
+  );
+
   it("does not suggest by area alone", async () => {
     expect(await listSectionIds("kamakura kanagawa")).toEqual([]);
   });
