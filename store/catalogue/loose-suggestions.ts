@@ -1,5 +1,6 @@
 import { and, or, sql, type SQL } from "drizzle-orm";
 
+import { FAMOUS_PROMINENCE } from "@/model/catalogue";
 import { createLooseInterpretations, type SearchToken } from "@/model/search/loose-search";
 import type { SearchSuggestion, ShrineQuery } from "@/model/search/shrine-query";
 import { buildCandidateSource } from "@/store/catalogue/shrine-candidates";
@@ -39,7 +40,7 @@ export async function findLooseSuggestions(
     (pattern) => !patterns.some((other) => other !== pattern && pattern.includes(other)),
   );
   const candidates = await findTermCandidates(reader, shortestPatterns);
-  const rows = await selectSummaries(
+  const rows = await selectSummaries<number>(
     reader,
     sql`+prominence as rank`,
     sql`from ${buildCandidateSource(candidates)} cross join shrine_details using (number)
@@ -48,5 +49,9 @@ export async function findLooseSuggestions(
       order by rank desc, ${sql.raw(`sort_key_${query.language}`)}
       limit ${buildLimit(MAX_SUGGESTION_COUNT)}`,
   );
-  return rows.map(({ shrine }) => ({ shrine, matchedAlias: null, strength: "strong" }));
+  return rows.map(({ shrine, value: prominence }) => ({
+    shrine,
+    matchedAlias: null,
+    strength: prominence >= FAMOUS_PROMINENCE ? "leading" : "strong",
+  }));
 }

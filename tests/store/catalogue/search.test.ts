@@ -222,6 +222,17 @@ describe("suggestions", () => {
     ]);
   });
 
+  it("puts a famous shrine found by name and area above a name that holds the words", async () => {
+    const hikawaStore = await createCatalogueStore([
+      { id: "hikawa", nameEn: "Hikawa Jinja", municipalityEn: "Omiya", prominence: 90 },
+      { id: "ochikawa", nameEn: "Ochikawa Omiya Jinja" },
+    ]);
+    expect(await searchSections(hikawaStore, { text: "hikawa omiya" })).toMatchObject([
+      { kind: "suggestions", rows: [{ shrine: { id: "hikawa" } }] },
+      { kind: "results", rows: [{ shrine: { id: "ochikawa" } }] },
+    ]);
+  });
+
   it.each([
     ["fushimi inary", "fushimi"],
     ["fushmi inary", "fushimi"],
