@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import DataLoader from "dataloader";
 import { eq, sql } from "drizzle-orm";
 import type { Request } from "express";
 import { accounts, sessions } from "../database/account-tables.js";
@@ -15,14 +16,25 @@ export type Account = Pick<
 
 export type Session = { token: string; subject: string };
 
-const getAccountStatement = prepareOnce((database) => {
+/**
+ * Requests that arrive in the same turn of the event loop share one query. Nothing is cached, so a
+ * sign-out takes effect at once in every process.
+ */
+const getAccountLoader = prepareOnce((database) => {
   const { id, epoch, revision, recordCount } = accounts;
-  return database
-    .select({ id, epoch, revision, recordCount })
+  const statement = database
+    .select({ tokenHash: sessions.tokenHash, id, epoch, revision, recordCount })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder("tokenHashes")})`)
     .prepare("select_session_account");
+
+  async function loadAccounts(tokenHashes: readonly string[]): Promise<(Account | undefined)[]> {
+    const rows = await statement.execute({ tokenHashes });
+    const accountsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => accountsByTokenHash.get(tokenHash));
+  }
+  return new DataLoader(loadAccounts, { cache: false, batchScheduleFn: setImmediate });
 });
 
 function getTokenHash(request: Request): string {
@@ -32,9 +44,7 @@ function getTokenHash(request: Request): string {
 }
 
 export async function authenticateRequest(database: Database, request: Request): Promise<Account> {
-  const [account] = await getAccountStatement(database).execute({
-    tokenHash: getTokenHash(request),
-  });
+  const account = await getAccountLoader(database).load(getTokenHash(request));
   if (!account) throw new ProblemError("unauthorized", "The token matches no session.");
   return account;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { authenticateRequest } from "../../src/accounts/sessions.js";
 import { routes } from "../../src/routes.js";
 import { createClient } from "../support/api-client.js";
 import { createCustomShrineInput, createJpeg, getInstant } from "../support/fixtures.js";
@@ -26,6 +27,21 @@ describe("sessions", () => {
       const reply = await client.send(method.toUpperCase(), path.replace(/\{\w+\}/, randomUUID()));
       expect(reply.body).toMatchObject({ status: 401, code: "unauthorized" });
     }
+  });
+
+  test("requests that are authenticated together each get their own account", async () => {
+    const [first, second] = [await server.signIn(), await server.signIn()];
+    const results = await Promise.allSettled(
+      [second.token, "unknown-token", first.token, second.token].map((token) =>
+        authenticateRequest(server.database, { headers: { authorization: `Bearer ${token}` } }),
+      ),
+    );
+    expect(results).toMatchObject([
+      { value: { id: second.subject } },
+      { reason: { problem: { code: "unauthorized" } } },
+      { value: { id: first.subject } },
+      { value: { id: second.subject } },
+    ]);
   });
 
   test("signing out ends only this device's session", async () => {
