@@ -1,9 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 /** Packages that publish only ES modules, which Jest has to transform. */
-const ESM_PACKAGES = ["@svg-maps", "image-dimensions", "p-limit", "quick-lru", "yocto-queue"].join(
-  "|",
-);
+const ESM_PACKAGES = ["@svg-maps", "image-dimensions", "p-limit", "quick-lru", "yocto-queue"];
 
 const SHARED_SETUP_FILES = [
   "<rootDir>/tests/support/setup-console.ts",
@@ -15,20 +13,22 @@ const sharedConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1", "^axios$": require.resolve("axios") },
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/", "<rootDir>/dist/"],
   // Inside Jest's sandbox, each read of a global goes through a slow interceptor.
-  sandboxInjectedGlobals: ["Array", "Error", "Math", "Number", "Object", "String", "Symbol"],
+  sandboxInjectedGlobals: ["Array", "Error", "Math", "Number", "Object", "String"],
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+    pattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
   ),
 };
+
+function createTransform(caller) {
+  return { "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", ...caller } }] };
+}
 
 const nodeProject = {
   ...sharedConfig,
   displayName: "node",
   testEnvironment: "node",
   testMatch: ["<rootDir>/tests/{model,store,sync,api,dev,bench}/**/*.test.ts"],
-  transform: {
-    "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", platform: "ios", isServer: true } }],
-  },
+  transform: createTransform({ platform: "ios", isServer: true }),
   setupFilesAfterEnv: SHARED_SETUP_FILES,
 };
 
@@ -38,6 +38,8 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/tests/{screens,components,hooks,platform}/**/*.test.{ts,tsx}"],
+    // As on the phone, classes and async functions stay native. The preset would compile them to ES5.
+    transform: createTransform({ platform, bundler: "jest", engine: "hermes" }),
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: [
       ...SHARED_SETUP_FILES,
@@ -50,5 +52,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a file transforms and loads the whole app.
   testTimeout: 120_000,
+  // The default leaves a core for the main process, which only waits.
+  maxWorkers: "100%",
   projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
 };
