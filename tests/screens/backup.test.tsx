@@ -1,15 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { startMemoryServer } from "@/dev/memory-server/memory-server";
+import { startMemoryServer, type MemoryServer } from "@/dev/memory-server/memory-server";
 import { countUserData } from "@/store/user-data";
 import { pressButton } from "@/tests/support/press-button";
-import { renderApp } from "@/tests/support/render-app";
+import { renderApp, type RenderedApp } from "@/tests/support/render-app";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
 
 const EMAIL = "first@example.com";
 
-let server: Awaited<ReturnType<typeof startMemoryServer>>;
-let app: Awaited<ReturnType<typeof renderApp>>;
+let server: MemoryServer;
+let app: RenderedApp;
 
 beforeEach(async () => {
   server = await startMemoryServer();

@@ -65,16 +65,18 @@ describe("pins", () => {
     expect(getMapProps().camera.center.lat).toBeCloseTo(34.9671, 3);
   });
 
-  (Platform.OS === "android" ? test : test.skip)("Android's Back closes the card", async () => {
-    const addListener = jest.spyOn(BackHandler, "addEventListener");
-    await renderMap({ seed });
-    await pressButton("Yasaka Jinja, visited");
-    await screen.findByRole("button", { name: /八坂神社/ });
+  if (Platform.OS === "android") {
+    test("Android's Back closes the card", async () => {
+      const addListener = jest.spyOn(BackHandler, "addEventListener");
+      await renderMap({ seed });
+      await pressButton("Yasaka Jinja, visited");
+      await screen.findByRole("button", { name: /八坂神社/ });
 
-    await act(async () => addListener.mock.lastCall![1]());
+      await act(async () => addListener.mock.lastCall![1]());
 
-    expect(screen.queryByRole("button", { name: /八坂神社/ })).toBeNull();
-  });
+      expect(screen.queryByRole("button", { name: /八坂神社/ })).toBeNull();
+    });
+  }
 
   test("a cluster zooms in on its shrines", async () => {
     await renderMap({ switches: { locationPermission: "denied" } });

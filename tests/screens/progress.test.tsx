@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
 import { FIFTY_IN_KYOTO, SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
 
@@ -19,14 +20,14 @@ test("all eight regions read 0.0% on a fresh install", async () => {
 
 test("a visit in a prefecture of 50 shrines makes it 1 / 50 and 2.0%", async () => {
   await renderApp({ route: "/shrine/kyoto-0", catalogue: FIFTY_IN_KYOTO });
-  await userEvent.press(await findButton("Record visit"));
+  await pressButton("Record visit");
   await userEvent.press(await screen.findByLabelText("4 of 5 stars"));
-  await userEvent.press(await findButton("Save"));
+  await pressButton("Save");
   await screen.findByText("1 visit");
 
-  await userEvent.press(await findButton("Back"));
+  await pressButton("Back");
   await userEvent.press(await screen.findByRole("tab", { name: "Progress" }));
-  await userEvent.press(await findButton(/Kinki/));
+  await pressButton(/Kinki/);
 
   expect(await findButton(/^Kyoto/)).toHaveTextContent(/1 \/ 50\s*2\.0%/);
 });
@@ -43,9 +44,9 @@ test("a second visit to a shrine leaves its prefecture's count unchanged", async
 
 test("a prefecture opens the List filtered to it", async () => {
   await renderProgress();
-  await userEvent.press(await findButton(/Kanto/));
+  await pressButton(/Kanto/);
 
-  await userEvent.press(await findButton(/^Tokyo/));
+  await pressButton(/^Tokyo/);
 
   expect(await findButton("Remove filter: Tokyo")).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByText("1 shrine")).toBeOnTheScreen());

@@ -99,8 +99,8 @@ test("cancelling the confirmation keeps the visit", async () => {
   expect(await listStoredVisits(app)).toHaveLength(1);
 });
 
-test("deleting the only visit makes the shrine unvisited and empties its album", async () => {
-  const app = await renderVisit({ pictures: ["sunset"] });
+test("deleting the only visit makes the shrine unvisited", async () => {
+  await renderVisit();
 
   await pressButton("Delete visit");
   await answerDialog("Delete");
@@ -108,6 +108,14 @@ test("deleting the only visit makes the shrine unvisited and empties its album",
   await userEvent.press(await screen.findByRole("tab", { name: "List" }));
   await userEvent.press(await screen.findByRole("radio", { name: "Unvisited" }));
   expect(await screen.findByText("Yasaka Jinja")).toBeOnTheScreen();
+});
+
+test("deleting the only visit empties the shrine's album", async () => {
+  const app = await renderVisit({ pictures: ["sunset"] });
+
+  await pressButton("Delete visit");
+  await answerDialog("Delete");
+
   await waitForFileCount(app, 0);
   await app.relaunch(async (getId) => `/shrine/${await getId(SHRINE_NAME)}/album`);
   expect(await screen.findByText("No photos yet")).toBeOnTheScreen();

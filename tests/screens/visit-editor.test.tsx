@@ -59,7 +59,7 @@ describe("saving", () => {
     await selectRating(5);
 
     const saveButton = screen.getByRole("button", { name: "Save" });
-    for (let tap = 0; tap < 3; tap++) fireEvent.press(saveButton);
+    for (let pressCount = 0; pressCount < 3; pressCount++) fireEvent.press(saveButton);
     await screen.findByText("Your first shrine in Kyoto");
 
     expect(await listStoredVisits(app)).toHaveLength(1);

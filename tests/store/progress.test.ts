@@ -2,7 +2,8 @@ import { installCatalogue } from "@/store/catalogue/install-catalogue";
 import { saveCustomShrine } from "@/store/custom-shrines";
 import { getProgress } from "@/store/progress";
 import type { Store } from "@/store/store";
-import { deleteVisit, saveVisit } from "@/store/visits";
+import { deleteVisit } from "@/store/visits";
+import { visitShrine } from "@/tests/support/catalogue-store";
 import { SMALL_CATALOGUE } from "@/tests/support/small-catalogue";
 import { createTestStore } from "@/tests/support/test-store";
 import { SHRINE_SNAPSHOT } from "@/tests/support/visit-edits";
@@ -14,44 +15,31 @@ beforeEach(async () => {
   await installCatalogue(store.database, SMALL_CATALOGUE, { downloadedAt: null });
 });
 
-async function visitShrine(shrineId: string) {
-  const id = store.createUuid();
-  const content = { visitDate: "2026-05-16", rating: 4, notes: "", tags: [], photos: [] };
-  await saveVisit(store, {
-    id,
-    shrineId,
-    shrineSnapshot: SHRINE_SNAPSHOT,
-    content,
-    removedPhotoIds: [],
-  });
-  return id;
-}
-
 async function getVisitCounts() {
   return (await getProgress(store.database.reader)).visitCounts;
 }
 
 test("a shrine counts in its catalogue prefecture, whatever the snapshot says", async () => {
-  await visitShrine("anamori");
+  await visitShrine(store, "anamori");
 
   expect(await getVisitCounts()).toEqual([{ prefectureCode: 13, listedCount: 1, shrineCount: 1 }]);
 });
 
 test("a deleted visit does not count", async () => {
-  await deleteVisit(store, await visitShrine("fushimi"));
+  await deleteVisit(store, await visitShrine(store, "fushimi"));
 
   expect(await getVisitCounts()).toEqual([]);
 });
 
 test("a shrine that is no longer listed counts as visited but not toward the rate", async () => {
-  await visitShrine("removed");
+  await visitShrine(store, "removed");
 
   expect(await getVisitCounts()).toEqual([{ prefectureCode: 26, listedCount: 0, shrineCount: 1 }]);
 });
 
 test("a shrine that the user added counts as visited but not toward the rate", async () => {
   await saveCustomShrine(store, { ...SHRINE_SNAPSHOT, id: "custom-1", prefectureCode: 29 });
-  await visitShrine("custom-1");
+  await visitShrine(store, "custom-1");
 
   expect(await getVisitCounts()).toEqual([{ prefectureCode: 29, listedCount: 0, shrineCount: 1 }]);
 });

@@ -53,12 +53,19 @@ test("pages hold each visit once when all share a date and a creation time", asy
   expect(ids).toEqual(range(visitCount).map(getSeedVisitId).sort().reverse());
 });
 
-test("a deleted visit leaves the timeline and takes its year along", async () => {
+test("a deleted visit is not listed", async () => {
   const store = await createSearchStore();
 
   await deleteVisit(store, getSeedVisitId(0));
 
   expect(await listShrineIds(store)).toEqual(["yasaka", "shimogamo", "custom-1", "removed"]);
+});
+
+test("a year whose only visit is deleted is not listed", async () => {
+  const store = await createSearchStore();
+
+  await deleteVisit(store, getSeedVisitId(0));
+
   expect(await listVisitYears(store.database.reader)).toEqual([2025, 2024]);
 });
 

@@ -14,12 +14,19 @@ const fixture = setUpSyncFixture();
 
 const listBackup = async (email: string) => (await fixture.signInDevice(email)).listVisits();
 
+test("a signed-out device sends no request", async () => {
+  const device = await fixture.startDevice();
+  await recordVisitWithPhotos(device, 1);
+
+  await device.sync();
+
+  expect(fixture.requests).toEqual([]);
+});
+
 describe("signing in", () => {
   test("backs up the visits that were made while signed out", async () => {
     const device = await fixture.startDevice();
     const { id, photos } = await recordVisitWithPhotos(device, 1);
-    await device.sync();
-    expect(fixture.requests).toEqual([]);
 
     await device.signIn(EMAIL);
 

@@ -5,7 +5,7 @@ import { deleteVisit, setPhotoGoshuin } from "@/store/visits";
 import type { TestDevice } from "@/tests/support/test-device";
 import { createSmallPhoto, editVisit, listPhotoIds, openEditor } from "@/tests/support/visit-edits";
 
-import { EMAIL, HOUR_MS, recordVisitWithPhotos, setUpSyncFixture } from "./support/sync-fixture";
+import { HOUR_MS, recordVisitWithPhotos, setUpSyncFixture } from "./support/sync-fixture";
 
 const fixture = setUpSyncFixture();
 
@@ -189,25 +189,33 @@ describe("photos", () => {
   });
 });
 
-test("saved and added shrines appear on, and go from, the other device", async () => {
-  const [deviceA, deviceB] = [await fixture.signInDevice(EMAIL), await fixture.signInDevice(EMAIL)];
-  const getCounts = () => countUserData(deviceB.store.database.reader);
-  const id = createCustomShrineId(deviceA.store);
-  await saveCustomShrine(deviceA.store, {
-    id,
-    name: "山の神",
-    prefectureCode: 20,
-    lat: 36,
-    lng: 138,
+describe("an added and saved shrine", () => {
+  async function syncCustomShrine() {
+    const [deviceA, deviceB] = [await fixture.signInDevice(), await fixture.signInDevice()];
+    const id = createCustomShrineId(deviceA.store);
+    const shrine = { id, name: "山の神", prefectureCode: 20, lat: 36, lng: 138 };
+    await saveCustomShrine(deviceA.store, shrine);
+    await setShrineSaved(deviceA.store, id, true);
+    await syncInOrder(deviceA, deviceB);
+    return { deviceA, deviceB, id };
+  }
+
+  test("reaches the other device", async () => {
+    const { deviceB } = await syncCustomShrine();
+
+    const counts = await countUserData(deviceB.store.database.reader);
+    expect(counts).toMatchObject({ savedShrineCount: 1, customShrineCount: 1 });
   });
-  await setShrineSaved(deviceA.store, id, true);
-  await syncInOrder(deviceA, deviceB);
-  expect(await getCounts()).toMatchObject({ savedShrineCount: 1, customShrineCount: 1 });
 
-  await deleteCustomShrine(deviceA.store, id);
-  await syncInOrder(deviceA, deviceB);
+  test("is deleted on the other device too", async () => {
+    const { deviceA, deviceB, id } = await syncCustomShrine();
 
-  expect(await getCounts()).toMatchObject({ savedShrineCount: 0, customShrineCount: 0 });
+    await deleteCustomShrine(deviceA.store, id);
+    await syncInOrder(deviceA, deviceB);
+
+    const counts = await countUserData(deviceB.store.database.reader);
+    expect(counts).toMatchObject({ savedShrineCount: 0, customShrineCount: 0 });
+  });
 });
 
 test("a photo that is removed by the edit that revives its visit stays deleted", async () => {

@@ -76,23 +76,34 @@ describe("installCatalogue", () => {
     expect(await countIndexes()).toEqual([4]);
   });
 
-  it("serves the old catalogue until the swap, and reports rising progress", async () => {
-    const store = await createCatalogueStore([{ id: "old" }]);
+  function installLargeCatalogue(store: Store, onProgress: (fraction: number) => void) {
     const shrines = range(600).map((index) =>
       createCatalogueShrine({ id: `${index}`, lat: 30 + index / 99 }),
     );
-    const fractions: number[] = [];
+    const options = { downloadedAt: 0, onProgress };
+    return installCatalogue(store.database, createCatalogue({ shrines }), options);
+  }
+
+  it("serves the old catalogue until the swap", async () => {
+    const store = await createCatalogueStore([{ id: "old" }]);
     const reads: Promise<string[]>[] = [];
-    await installCatalogue(store.database, createCatalogue({ shrines }), {
-      downloadedAt: 0,
-      onProgress(fraction) {
-        fractions.push(fraction);
-        if (fraction < 1) reads.push(listShrineIds(store, {}));
-      },
+
+    await installLargeCatalogue(store, (fraction) => {
+      if (fraction < 1) reads.push(listShrineIds(store, {}));
     });
+
     expect(new Set((await Promise.all(reads)).flat())).toEqual(new Set(["old"]));
-    expect(fractions).toEqual([...fractions].sort((left, right) => left - right));
     expect(await listShrineIds(store, {})).toHaveLength(600);
+  });
+
+  it("reports progress that rises to 1", async () => {
+    const fractions: number[] = [];
+
+    await installLargeCatalogue(await createTestStore(), (fraction) => fractions.push(fraction));
+
+    expect(fractions[0]).toBeLessThan(1);
+    expect(fractions).toEqual([...fractions].sort((left, right) => left - right));
+    expect(fractions.at(-1)).toBe(1);
   });
 
   it("reopens with the old or the new catalogue and no leftovers after a kill at any point", async () => {
