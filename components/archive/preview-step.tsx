@@ -29,7 +29,8 @@ export function PreviewStep({ preview, onConfirm, onCancel }: PreviewStepProps):
   const language = useLanguage();
   const [restoresDeleted, setRestoresDeleted] = useState(false);
   const summary = restoresDeleted ? preview.restoringSummary : preview.summary;
-  const canImport = hasChanges(preview.restoringSummary);
+  const isImportOffered = hasChanges(preview.restoringSummary);
+  const canImport = hasChanges(summary);
   const removedPhotoCount = preview.restoringSummary.photos.deleted;
   const date = formatCalendarDate(convertToCalendarDate(preview.exportedAt), "medium", language);
   const wording = canImport ? "preview" : "nothingNew";
@@ -64,10 +65,10 @@ export function PreviewStep({ preview, onConfirm, onCancel }: PreviewStepProps):
           message={t("archive.removedPhotos.message")}
         />
       )}
-      {canImport && (
+      {isImportOffered && (
         <Button
           label={t("archive.preview.confirm")}
-          isDisabled={!hasChanges(summary)}
+          isDisabled={!canImport}
           onPress={() => onConfirm({ restoresDeleted })}
         />
       )}

@@ -10,6 +10,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollContent } from "@/components/ui/screen";
 import { StepHeading } from "@/components/ui/step-heading";
 import type { Activity } from "@/hooks/archive/archive-jobs";
+import { SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 import type { JobProgress } from "@/store/archive/job-control";
 
@@ -28,21 +29,27 @@ export function WorkingStep({ activity, progress, onCancel }: WorkingStepProps):
         title={title}
         message={t("archive.working.message")}
       />
-      <Card>
-        {progress?.totalCount ? (
-          <>
-            <ProgressBar label={title} fraction={progress.completedCount / progress.totalCount} />
-            <AppText variant="caption" color="textSecondary" style={styles.count}>
-              {t("archive.working.count", progress)}
-            </AppText>
-          </>
-        ) : (
-          <ActivityIndicator aria-label={title} color={colors.accent} />
-        )}
-      </Card>
+      {progress?.totalCount ? (
+        <Card>
+          <ProgressBar label={title} fraction={progress.completedCount / progress.totalCount} />
+          <AppText variant="caption" color="textSecondary" style={styles.count}>
+            {t("archive.working.count", progress)}
+          </AppText>
+        </Card>
+      ) : (
+        <ActivityIndicator
+          aria-label={title}
+          size="large"
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      )}
       <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
     </ScrollContent>
   );
 }
 
-const styles = StyleSheet.create({ count: { textAlign: "center", fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  count: { textAlign: "center", fontVariant: ["tabular-nums"] },
+  spinner: { padding: SPACING.lg },
+});

@@ -73,6 +73,7 @@ describe("import", () => {
     await deleteVisit(app.store, getSeedVisitId(0));
     await chooseArchive(app, file);
     expect(await screen.findByRole("button", { name: "Import" })).toBeDisabled();
+    expect(screen.getByText("Nothing new to import")).toBeOnTheScreen();
 
     await userEvent.press(screen.getByRole("checkbox", { name: /Bring back deleted items/ }));
     await pressButton("Import");
