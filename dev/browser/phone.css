@@ -80,6 +80,11 @@ input:not([type="checkbox"]):focus {
   background: currentColor;
 }
 
+/* The browser has no StatusBar. The photo viewer, which alone has a pager, asks for a light one. */
+body:has(.pager) :is(.status-bar, .status-bar *, .home-indicator) {
+  color: #ffffff !important;
+}
+
 .date-input {
   position: absolute;
   inset: 0;

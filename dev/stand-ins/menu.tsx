@@ -19,13 +19,13 @@ import type { MenuProps } from "@/platform/views";
 
 const MENU_WIDTH = 240;
 
-/** Puts the menu on the side of `trigger` that has more room. */
+/** Puts the menu on the side of `trigger` that has more space, and inside the window. */
 function useMenuPosition(trigger: LayoutRectangle): ViewStyle {
   const window = useWindowDimensions();
   const maxLeft = window.width - MENU_WIDTH - SCREEN_MARGIN;
   const left = Math.max(SCREEN_MARGIN, Math.min(trigger.x, maxLeft));
-  const top = trigger.y + trigger.height + SPACING.xs;
-  const bottom = window.height - trigger.y + SPACING.xs;
+  const top = Math.max(SPACING.xxl, trigger.y + trigger.height + SPACING.xs);
+  const bottom = Math.max(SPACING.xxl, window.height - trigger.y + SPACING.xs);
   const offset = top < bottom ? { top } : { bottom };
   return { left, ...offset, maxHeight: window.height - Math.min(top, bottom) - SPACING.xxl };
 }
