@@ -27,6 +27,6 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "e2e", testMatch: "*.spec.ts" },
-    { name: "screenshots", testDir: "e2e/screenshots", testMatch: "*.ts" },
+    { name: "screenshots", testDir: "e2e/screenshots", testMatch: "*.scenes.ts" },
   ],
 });

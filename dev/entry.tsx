@@ -5,8 +5,8 @@ import "./browser/phone.css";
 import { registerRootComponent } from "expo";
 
 import { Phone } from "./browser/phone";
-import { Workbench } from "./panel/workbench";
+import { WideLayout } from "./panel/wide-layout";
 
-const WORKBENCH_MIN_WIDTH = 760;
+const WIDE_LAYOUT_MIN_WIDTH = 760;
 
-registerRootComponent(window.innerWidth >= WORKBENCH_MIN_WIDTH ? Workbench : Phone);
+registerRootComponent(window.innerWidth >= WIDE_LAYOUT_MIN_WIDTH ? WideLayout : Phone);

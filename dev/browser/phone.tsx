@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 
 import { AppRoot } from "@/components/root/app-root";
-import { PHONE_READY_MESSAGE } from "@/dev/panel/workbench";
+import { PHONE_READY_MESSAGE } from "@/dev/panel/wide-layout";
 import { createDialogs } from "@/dev/stand-ins/dialogs";
 import type { PlatformServices } from "@/platform/services";
 

@@ -16,7 +16,6 @@ export type PreviewApi = {
   getHandoffs(): Handoffs;
   /** Calls `listener` when the switches or the handoffs change. */
   subscribe(listener: () => void): () => void;
-  returnToForeground(): void;
   /** Reloads the app, which writes `seed` before it starts. */
   loadSeed(seed: Seed): void;
   /** Returns the SHA-256 digest of each photo file, by file name. */
@@ -54,7 +53,6 @@ export function createPreviewApi({ photoDirectory }: PlatformServices): PreviewA
       );
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
-    returnToForeground,
     loadSeed(seed) {
       localStorage.setItem(PENDING_SEED_KEY, JSON.stringify(seed));
       location.reload();

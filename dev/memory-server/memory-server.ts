@@ -3,7 +3,8 @@ import type { AddressInfo } from "node:net";
 
 import express from "express";
 
-import { LOOPBACK_ADDRESS } from "../servers/ports";
+import { LOOPBACK_ADDRESS } from "@/dev/servers/ports";
+
 import { authenticateRequest, createAccountRoutes, type ServerState } from "./account-routes";
 import { type FaultSelector, injectFaults } from "./faults";
 import { copyAccount } from "./memory-account";

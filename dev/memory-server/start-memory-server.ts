@@ -16,7 +16,7 @@ const optionsSchema = z.object({
   "fault-prefix": z.string().default(""),
 });
 
-async function main(): Promise<void> {
+async function runMemoryServer(): Promise<void> {
   const { values } = parseArgs({
     options: {
       port: { type: "string" },
@@ -39,7 +39,7 @@ async function main(): Promise<void> {
   console.log(`The in-memory server is listening at ${server.apiUrl}`);
 }
 
-main().catch((error: Error) => {
+runMemoryServer().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

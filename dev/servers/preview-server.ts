@@ -15,7 +15,7 @@ type PreviewServerOptions = {
   app: { metroUrl: string } | { exportDirectory: string };
 };
 
-export type PreviewServer = { url: string; stop(): Promise<void> };
+type PreviewServer = { url: string; stop(): Promise<void> };
 
 const MAPLIBRE_DIRECTORY = path.dirname(require.resolve("maplibre-gl/package.json"));
 

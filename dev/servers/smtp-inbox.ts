@@ -21,11 +21,11 @@ export async function startSmtpInbox(
   onCode?: (email: string, code: string) => void,
 ): Promise<SmtpInbox> {
   const unreadCodes = new Map<string, string>();
-  const arrivals = new EventEmitter();
+  const codeEvents = new EventEmitter();
 
   function storeCode(email: string, code: string): void {
     unreadCodes.set(email, code);
-    arrivals.emit(email);
+    codeEvents.emit(email);
     onCode?.(email, code);
   }
 
@@ -49,9 +49,11 @@ export async function startSmtpInbox(
     url: `smtp://${LOOPBACK_ADDRESS}:${(server.server.address() as AddressInfo).port}`,
     async waitForCode(email) {
       if (!unreadCodes.has(email)) {
-        await once(arrivals, email, { signal: AbortSignal.timeout(CODE_TIMEOUT_MS) }).catch(() => {
-          throw new Error(`No sign-in code arrived for ${email} within ${CODE_TIMEOUT_MS} ms.`);
-        });
+        await once(codeEvents, email, { signal: AbortSignal.timeout(CODE_TIMEOUT_MS) }).catch(
+          () => {
+            throw new Error(`No sign-in code arrived for ${email} within ${CODE_TIMEOUT_MS} ms.`);
+          },
+        );
       }
       const code = unreadCodes.get(email)!;
       unreadCodes.delete(email);

@@ -22,11 +22,16 @@ function createPrinter(name: string): (text: string) => void {
   };
 }
 
-async function readPort(variables: Variables, name: string, defaultPort: number): Promise<number> {
+/** Returns the port in the variable `name`. Rejects when that port cannot be bound. */
+async function readFreePort(
+  variables: Variables,
+  name: string,
+  defaultPort: number,
+): Promise<number> {
   const value = variables[name] ?? defaultPort;
   return findFreePort(Number(value)).catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === "EADDRINUSE" ? "is in use" : "cannot be opened";
-    throw new Error(`Port ${value} ${cause}. Set ${name} to another port.`);
+    throw new Error(`Port ${value} ${cause}. Choose another with: ${name}=<port> npm run dev`);
   });
 }
 
@@ -52,11 +57,11 @@ async function startDevelopment(): Promise<never> {
   const databaseUrl = getDatabaseUrl();
 
   assertServerInstalled();
-  const apiPort = await readPort(serverVariables, "PORT", 3000);
-  const previewPort = await readPort(appVariables, "PREVIEW_PORT", 8082);
+  const apiPort = await readFreePort(serverVariables, "PORT", 3000);
+  const previewPort = await readFreePort(appVariables, "PREVIEW_PORT", 8082);
   const phonePort = values["preview-only"]
     ? null
-    : await readPort(appVariables, "METRO_PORT", 8081);
+    : await readFreePort(appVariables, "METRO_PORT", 8081);
   const bundlerPort = await findFreePort();
   await createDatabaseIfAbsent(databaseUrl);
 

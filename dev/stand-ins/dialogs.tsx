@@ -12,7 +12,7 @@ type OpenDialog = { request: DialogRequest<string>; close(actionId: string | nul
 
 type DialogButtonProps = { label: string; color: ColorName; onPress(): void };
 
-export type Dialogs = { dialogs: DialogService; DialogHost(): ReactElement | null };
+type Dialogs = { dialogs: DialogService; DialogHost(): ReactElement | null };
 
 function DialogButton({ label, color, onPress }: DialogButtonProps): ReactElement {
   const colors = useColors();

@@ -44,7 +44,7 @@ export type SimulatedDevice = {
 
 export const KYOTO_POSITION: Coordinates = { lat: 35.0037, lng: 135.7715 };
 
-export const DEFAULT_SWITCHES: DeviceSwitches = {
+const DEFAULT_SWITCHES: DeviceSwitches = {
   isOffline: false,
   locationPermission: "granted",
   cameraPermission: "granted",

@@ -109,10 +109,6 @@ export class AppDriver {
     return this.page.evaluate((changes) => window.preview.setSwitches(changes), changes);
   }
 
-  returnToForeground(): Promise<void> {
-    return this.page.evaluate(() => window.preview.returnToForeground());
-  }
-
   getHandoffs(): Promise<Handoffs> {
     return this.page.evaluate(() => window.preview.getHandoffs());
   }

@@ -9,7 +9,7 @@ function runScreenshots(args: string[]): number {
     [require.resolve("@playwright/test/cli"), "test", "--project=screenshots", ...fileFilters],
     { stdio: "inherit", env: { ...process.env, SCREENSHOT_ARGUMENTS: JSON.stringify(args) } },
   );
-  console.log(`Screenshots are in ${outputDirectory}`);
+  if (status === 0) console.log(`Screenshots are in ${outputDirectory}`);
   return status ?? 1;
 }
 

@@ -45,7 +45,7 @@ export function defineScene(
   name: string,
   reachState: (app: AppDriver, capture: Capture) => Promise<Locator | void>,
 ): void {
-  if (!new RegExp(options.scenes).test(name)) return;
+  if (!options.scenes.test(name)) return;
   for (const language of options.languages) {
     test.describe(language, () => {
       test.use({ language, deviceScaleFactor: options["pixel-ratio"] });

@@ -21,14 +21,14 @@ function createListSchema<const Value extends string>(values: readonly Value[]) 
 
 const optionsSchema = z.object({
   "output-directory": z.string().transform((directory) => path.resolve(directory)),
-  scenes: z.string(),
+  scenes: z.string().transform((pattern) => new RegExp(pattern)),
   languages: createListSchema(LANGUAGES),
   schemes: createListSchema(["light", "dark"]),
   layouts: createListSchema(Object.keys(LAYOUTS) as (keyof typeof LAYOUTS)[]),
   "pixel-ratio": z.coerce.number().min(1).max(3),
 });
 
-export type ScreenshotOptions = z.output<typeof optionsSchema> & { fileFilters: string[] };
+type ScreenshotOptions = z.output<typeof optionsSchema> & { fileFilters: string[] };
 
 /** Parses the arguments of `npm run screenshots`. Positional arguments select scene files. */
 export function parseScreenshotOptions(args: string[]): ScreenshotOptions {

@@ -1,27 +1,29 @@
 import type { Page } from "@playwright/test";
 
-const QUIET_PERIOD_MS = 300;
+const IDLE_PERIOD_MS = 300;
 /** A screen with a countdown or a spinner never stops changing. */
-const MAX_WAIT_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 /** Waits until images and maps have drawn and the document has stopped changing. */
 export function waitForStableScreen(page: Page): Promise<void> {
   return page.evaluate(
-    async ({ quietPeriodMs, maxWaitMs }) => {
+    async ({ idlePeriodMs, timeoutMs }) => {
       let hasChanged = true;
       const observer = new MutationObserver(() => (hasChanged = true));
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
 
-      const deadline = performance.now() + maxWaitMs;
+      const deadline = performance.now() + timeoutMs;
       while (hasChanged && performance.now() < deadline) {
-        hasChanged = [...document.querySelectorAll("img, .map[aria-busy=true]")].some(
-          (element) => element.checkVisibility() && !(element as HTMLImageElement).complete,
+        const loadingImages = [...document.images].filter((image) => !image.complete);
+        const loadingMaps = document.querySelectorAll(".map[aria-busy=true]");
+        hasChanged = [...loadingImages, ...loadingMaps].some((element) =>
+          element.checkVisibility(),
         );
         await new Promise(requestAnimationFrame);
-        await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
+        await new Promise((resolve) => setTimeout(resolve, idlePeriodMs));
       }
       observer.disconnect();
     },
-    { quietPeriodMs: QUIET_PERIOD_MS, maxWaitMs: MAX_WAIT_MS },
+    { idlePeriodMs: IDLE_PERIOD_MS, timeoutMs: TIMEOUT_MS },
   );
 }

@@ -1,4 +1,4 @@
-.workbench {
+.wide-layout {
   flex: 1;
   display: flex;
   align-items: center;
@@ -7,14 +7,14 @@
   background: light-dark(#d9d4cc, #3a3532);
 }
 
-.workbench iframe {
+.wide-layout iframe {
   width: 390px;
   height: min(844px, 100vh - 32px);
   border: 8px solid #0b0a09;
   border-radius: 48px;
 }
 
-.workbench aside {
+.wide-layout aside {
   display: grid;
   gap: 12px;
   width: 240px;
@@ -24,28 +24,28 @@
   font-size: 14px;
 }
 
-.workbench h1 {
+.wide-layout h1 {
   margin: 0;
   font-size: 17px;
 }
 
-.workbench label {
+.wide-layout label {
   display: flex;
   align-items: center;
   justify-content: space-between;
 }
 
-.workbench select,
-.workbench button {
+.wide-layout select,
+.wide-layout button {
   padding: 6px;
   font: inherit;
 }
 
-.workbench select {
+.wide-layout select {
   width: 112px;
 }
 
-.workbench p {
+.wide-layout p {
   margin: 0;
   font-size: 12px;
   overflow-wrap: anywhere;

@@ -1,4 +1,4 @@
-import "./workbench.css";
+import "./wide-layout.css";
 
 import { useEffect, useRef, useState, type ReactElement } from "react";
 
@@ -11,8 +11,8 @@ export const PHONE_READY_MESSAGE = "phone-ready";
 
 const initialUrl = location.href;
 
-/** The wide layout. The app runs in a frame, so that its window has the size of a phone. */
-export function Workbench(): ReactElement {
+/** The phone beside the panel. The app runs in a frame, so that its window has the size of a phone. */
+export function WideLayout(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [preview, setPreview] = useState<PreviewApi | null>(null);
 
@@ -31,7 +31,7 @@ export function Workbench(): ReactElement {
   }, []);
 
   return (
-    <main className="workbench">
+    <main className="wide-layout">
       <iframe ref={frameRef} title="Yashiro" src={initialUrl} />
       <aside>{preview && <ControlPanel preview={preview} />}</aside>
     </main>
