@@ -70,7 +70,7 @@ describe("import", () => {
   test("brings back a deleted visit only when the user asks", async () => {
     const app = await renderScreen({ seed });
     const file = await act(() => exportBytes(app.store));
-    await deleteVisit(app.store, getSeedVisitId(0));
+    await act(() => deleteVisit(app.store, getSeedVisitId(0)));
     await chooseArchive(app, file);
     expect(await screen.findByRole("button", { name: "Import" })).toBeDisabled();
     expect(screen.getByText("Nothing new to import")).toBeOnTheScreen();
