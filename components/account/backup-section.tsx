@@ -66,6 +66,7 @@ export function BackupSection(): ReactElement {
             icon="logout"
             label={t("signOut.action")}
             description={backup.email ?? undefined}
+            isDisabled={backup.isSigningOut}
             onPress={backup.signOut}
           />
         ) : (

@@ -37,6 +37,7 @@ export function CodeStep({ signIn, request: { email, resendAt } }: CodeStepProps
       <TextField
         autoFocus
         label={t("signIn.code.label")}
+        placeholder="––––––"
         inputMode="numeric"
         autoComplete="one-time-code"
         error={signIn.errorMessage}

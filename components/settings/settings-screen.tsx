@@ -18,7 +18,7 @@ import { useDeleteAll } from "@/hooks/settings/use-delete-all";
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { isDeleting, deleteAll } = useDeleteAll();
+  const { isConfirming, isDeleting, deleteAll } = useDeleteAll();
   return (
     <Screen>
       <TabHeader title={t("tab.settings")} />
@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactElement {
             icon="trash-can-outline"
             label={t("deleteAll.action")}
             accessory={isDeleting ? <ActivityIndicator /> : undefined}
-            isDisabled={isDeleting}
+            isDisabled={isConfirming || isDeleting}
             onPress={deleteAll}
           />
         </CardGroup>

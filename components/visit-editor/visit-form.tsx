@@ -27,7 +27,6 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
   const hasRestoredChanges = session.status === "restored" && hasChanges(session.draft);
   const editor = useVisitEditor(session, revealError);
   const { control, photoEditing } = editor;
-  const isWriting = editor.isSaving || editor.photoImport.progress !== null;
 
   return (
     <Screen>
@@ -35,7 +34,7 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
         <Button
           isCompact
           label={t("common.save")}
-          isDisabled={isWriting}
+          isDisabled={editor.isBusy}
           onPress={editor.saveVisit}
         />
       </StackHeader>
@@ -65,7 +64,7 @@ export function VisitForm({ session }: { session: EditorSession }): ReactElement
           <NotesField control={control} />
         </View>
         <PhotosField editor={editor} />
-        {!isNew && <DeleteVisitButton isDisabled={isWriting} onPress={editor.deleteVisit} />}
+        {!isNew && <DeleteVisitButton isDisabled={editor.isBusy} onPress={editor.deleteVisit} />}
       </ScrollContent>
       {photoEditing.photoBeingCropped && (
         <CropModal photo={photoEditing.photoBeingCropped} onFinish={photoEditing.finishCrop} />

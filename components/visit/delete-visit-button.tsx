@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 
-type DeleteVisitButtonProps = { isDisabled?: boolean; onPress(): void };
+type DeleteVisitButtonProps = { isDisabled: boolean; onPress(): void };
 
 export function DeleteVisitButton({ isDisabled, onPress }: DeleteVisitButtonProps): ReactElement {
   const { t } = useTranslation();

@@ -78,7 +78,7 @@ export function VisitDetail({ visit, shrine }: VisitWithShrine): ReactElement {
             onPress={openEditor}
           />
         )}
-        <DeleteVisitButton onPress={deletion.mutate} />
+        <DeleteVisitButton isDisabled={deletion.isPending} onPress={deletion.mutate} />
       </ScrollContent>
     </Screen>
   );

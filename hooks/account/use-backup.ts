@@ -18,6 +18,7 @@ type Backup = {
   email: string | null;
   hasFailures: boolean;
   isSyncing: boolean;
+  isSigningOut: boolean;
   /** Also retries the items that failed. */
   syncNow(): void;
   signOut(): void;
@@ -54,6 +55,7 @@ export function useBackup(): Backup {
     email: status.email,
     hasFailures: status.failedCount > 0,
     isSyncing: status.state === "syncing",
+    isSigningOut: signingOut.isPending,
     syncNow: () => syncing.mutate(),
     signOut: () => signingOut.mutate(),
   };

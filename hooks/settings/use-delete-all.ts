@@ -9,7 +9,7 @@ import { useServices } from "@/platform/services-context";
 import { countUserData } from "@/store/user-data";
 import { AccountError } from "@/sync/account-error";
 
-type DeleteAll = { isDeleting: boolean; deleteAll(): void };
+type DeleteAll = { isConfirming: boolean; isDeleting: boolean; deleteAll(): void };
 
 /** "Delete all my data": the phone's, and the account too when signed in. */
 export function useDeleteAll(): DeleteAll {
@@ -49,5 +49,9 @@ export function useDeleteAll(): DeleteAll {
     },
   });
 
-  return { isDeleting: deletion.isPending, deleteAll: () => confirmation.mutate() };
+  return {
+    isConfirming: confirmation.isPending,
+    isDeleting: deletion.isPending,
+    deleteAll: () => confirmation.mutate(),
+  };
 }

@@ -26,7 +26,8 @@ export type VisitEditor = {
   photoImport: PhotoImport;
   photoEditing: PhotoEditing;
   dateSuggestion: DateSuggestion | null;
-  isSaving: boolean;
+  /** True during a save, a deletion or an import, none of which may overlap with another. */
+  isBusy: boolean;
   hasSaveFailed: boolean;
   saveVisit(): void;
   deleteVisit(): void;
@@ -70,7 +71,8 @@ export function useVisitEditor(
 
   const isFinished = saving.isSuccess || deletion.data === true;
   const isSaving = saving.isPending || isFinished;
-  useDiscardGuard((isChanged || photoImport.progress !== null) && !isSaving, discardDraft);
+  const isImporting = photoImport.progress !== null;
+  useDiscardGuard((isChanged || isImporting) && !isSaving, discardDraft);
   // A running save cannot be discarded. It closes the editor itself, or reports its failure there.
   usePreventRemove(saving.isPending, noop);
   useGoBackWhen(isFinished);
@@ -80,7 +82,7 @@ export function useVisitEditor(
     photoImport,
     photoEditing,
     dateSuggestion,
-    isSaving,
+    isBusy: isSaving || isImporting || deletion.isPending,
     hasSaveFailed: saving.isError,
     saveVisit: form.handleSubmit(
       (content) => saving.mutate(content),

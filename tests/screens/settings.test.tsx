@@ -104,6 +104,19 @@ describe("Delete all my data, signed out", () => {
     await waitFor(() => expect(deleteTemporaryFiles).toHaveBeenCalled());
   });
 
+  test("takes no second tap while it counts the data", async () => {
+    const app = await renderSettings(options);
+    await app.setSwitches({ databaseFault: "stall" });
+
+    await pressButton("Delete all my data");
+
+    expect(
+      await screen.findByRole("button", { name: "Delete all my data", disabled: true }),
+    ).toBeOnTheScreen();
+    await app.setSwitches({ databaseFault: "none" });
+    await screen.findByTestId("dialog");
+  });
+
   test("keeps everything when cancelled", async () => {
     const { store } = await renderSettings(options);
 
