@@ -55,8 +55,12 @@ export function useSignIn(): SignIn {
 
   const chooseLocalData: ChooseLocalData = async ({ previousEmail, counts }) => {
     const choice = await dialogs.showDialog({
-      title: t("signIn.otherData.title", { email: codeRequest?.email }),
-      message: t("signIn.otherData.message", { previousEmail, counts: describeCounts(t, counts) }),
+      title: t("signIn.otherData.title"),
+      message: t("signIn.otherData.message", {
+        email: codeRequest?.email,
+        previousEmail,
+        counts: describeCounts(t, counts),
+      }),
       cancelLabel: t("common.cancel"),
       actions: [
         { id: "delete", label: t("signIn.otherData.delete"), isDestructive: true },

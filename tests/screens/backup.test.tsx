@@ -135,7 +135,7 @@ describe("signing in", () => {
 
     await signIn("second@example.com");
 
-    expect(await screen.findByText(/data to second@example.com\?$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/uploaded to second@example.com yet/)).toBeOnTheScreen();
   });
 });
 

@@ -103,7 +103,7 @@ describe("adding", () => {
   test("a photo's date is offered and can become the visit's", async () => {
     const app = await renderWithPhotos(80);
     await addPhotos(app, [await createSmallImage({ exifDateTime: "2024:05:16 23:52:38" })], 2);
-    expect(screen.getByText("Photo taken on 16 May 2024")).toBeOnTheScreen();
+    expect(screen.getByText("Taken on 16 May 2024")).toBeOnTheScreen();
 
     await pressButton("Use this date");
 
