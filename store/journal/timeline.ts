@@ -5,7 +5,7 @@ import { createSearchPatterns } from "@/model/search/search-patterns";
 import { matchesPatterns } from "@/model/search/search-terms";
 import { createNotesMatcher, type VisitFilter } from "@/model/timeline";
 import type { CalendarDate } from "@/model/visit";
-import { buildNameCondition } from "@/store/catalogue/shrine-conditions";
+import { buildLimit, buildNameCondition } from "@/store/catalogue/shrine-conditions";
 import type { QueryBuilder } from "@/store/database";
 import {
   buildCursorCondition,
@@ -56,7 +56,7 @@ function listSearchCandidates(
     from visits left join shrines on shrines.id = shrine_id
     where ${and(isLiveVisit, condition)}
       and (notes != '' or shrines.id is null or is_catalogue_match)
-    order by ${sql.join(NEWEST_VISIT_FIRST, sql`, `)} limit ${SEARCH_BATCH_SIZE}`);
+    order by ${sql.join(NEWEST_VISIT_FIRST, sql`, `)} limit ${buildLimit(SEARCH_BATCH_SIZE)}`);
 }
 
 function createCandidateCursor([id, visitDate, createdAt]: SearchCandidate): VisitCursor {
