@@ -1,6 +1,8 @@
 import path from "node:path";
 
 import { openDatabase } from "@/store/database";
+import { applyMigrations } from "@/store/migrations/apply-migrations";
+import { MIGRATIONS } from "@/store/migrations/migration-list";
 import {
   deleteOrphanPhotoFiles,
   getPhotoFileName,
@@ -92,5 +94,22 @@ test("an interrupted migration is completed by the next launch", async () => {
     isComplete = await isFulfilled(openDatabase(connection).then((database) => database.close()));
 
     expect(await readSchema(databasePath)).toEqual(expectedSchema);
+  }
+});
+
+test("an interrupted upgrade keeps the stored visit", async () => {
+  for (let callCount = 0, isComplete = false; !isComplete; callCount++) {
+    const databasePath = createDatabasePath();
+    const connection = createFailingConnection(openNodeSqlite(databasePath));
+    // Version 2 is the first with visits, so every later script runs on the row.
+    await applyMigrations(connection, MIGRATIONS.slice(0, 2));
+    await connection.executeScript(`INSERT INTO visits VALUES
+      ('visit', 'ise', '{}', '2024-05-16', 4, 'old', '[]', 1, 1, 0, 'local', NULL)`);
+    connection.failAfter(callCount);
+    isComplete = await isFulfilled(openDatabase(connection).then((database) => database.close()));
+
+    const reopened = await openDatabase(openNodeSqlite(databasePath));
+    expect(await getVisit(reopened.reader, "visit")).toMatchObject({ notes: "old", rating: 4 });
+    await reopened.close();
   }
 });
