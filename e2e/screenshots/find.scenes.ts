@@ -25,6 +25,27 @@ defineScene("map-pin-card", async (app, capture) => {
   await pin.click();
 });
 
+defineScene("map-load-failed", async (app, capture) => {
+  await serveCatalogue(app.page, SMALL_CATALOGUE);
+  await app.page.route("**/api/catalogue", () => {});
+  await app.open();
+  await app.getText("catalogueProgress.downloading").waitFor();
+  await capture("map-updating");
+  await app.page
+    .getByRole("button", { name: /^3 shrines/ })
+    .first()
+    .click();
+  await capture("map-zoomed");
+  await app.setSwitches({ isLocationEnabled: false });
+  await app.getButton("map.nearMe").click();
+  await app.getText("location.disabled.title").waitFor();
+  await capture("map-location-disabled");
+  await app.getButton("common.close").click();
+  await app.setSwitches({ databaseFault: "error" });
+  await app.page.getByRole("radio", { name: app.t("filter.unvisited") }).click();
+  await app.getText("error.load.title").waitFor();
+});
+
 defineScene("map-offline", async (app, capture) => {
   await app.open({ switches: { locationPermission: "denied" } });
   await capture("map-japan");
@@ -58,72 +79,29 @@ defineScene("list-empty", async (app, capture) => {
   await app.getText("list.empty.title").waitFor();
 });
 
-defineScene("shrine-picker", async (app, capture) => {
+defineScene("list-no-position", async (app, capture) => {
   await app.open({ route: "/list", switches: { locationPermission: "undetermined" } });
   await app.getText("location.undetermined.title").waitFor();
   await capture("list-location-offer");
   await app.getButton("common.close").click();
   await app.getText("list.wishList").click();
   await capture("list-wish-list-empty", app.getText("list.empty.wishListMessage"));
-  await app.open({ route: "/shrine-picker" });
+  await app.getButton("list.showAll").click();
+  await app.page.getByRole("radio", { name: app.t("filter.visited"), exact: true }).click();
+  await capture("list-filtered-out", app.getText("list.empty.filterMessage"));
+  await app.open({ route: "/list", switches: { position: null } });
+  await app.getText("location.unavailable.title").waitFor();
+});
+
+defineScene("shrine-picker-empty", async (app, capture) => {
+  await app.open({ route: "/shrine-picker", seed });
+  await app.getText("list.section.nearby").waitFor();
+  await capture("shrine-picker");
+  await app.setSwitches({ locationPermission: "undetermined" });
   await app.getText("location.undetermined.title").waitFor();
-});
-
-defineScene("guide-phrase", async (app, capture) => {
-  await app.open({ route: "/shrine/fushimi-inari-taisha", seed });
-  await app.getButton("detail.record").waitFor();
-  await capture("shrine");
-  await capture("shrine-facts", app.getText("guide.title"));
-  await app.getText("driverCard.title").click();
-  await capture("driver-card");
-  await app.getButton("common.close").click();
-  await app.getText("guide.title").click();
-  await capture("guide");
-  return app.getText("guide.phrase.note");
-});
-
-defineScene("shrine-call-fallback", async (app, capture) => {
-  await app.open({ route: "/shrine/meiji-jingu", switches: { hasDialer: false, isOffline: true } });
-  await app.getButton("detail.record").waitFor();
-  await capture("shrine-offline");
-  await app.getButton("detail.call").click();
-  await app.getDialogButton("link.copyNumber").waitFor();
-});
-
-defineScene("shrine-sparse", async (app) => {
-  await serveCatalogue(app.page, SMALL_CATALOGUE);
-  await app.open({ route: "/shrine/kameoka" });
-  await app.getButton("detail.record").waitFor();
-});
-
-defineScene("shrine-unlisted", async (app) => {
-  const shrine = {
-    id: "removed",
-    name: "飛鳥川上坐宇須多伎比賣命神社",
-    nameEn: "Asuka Kawakami ni Imasu Usutakihime no Mikoto Jinja",
-    prefectureCode: 29,
-    lat: 34.4467,
-    lng: 135.8283,
-  };
-  await app.open({ route: "/shrine/removed", seed: { visits: [{ shrine }] } });
-  await app.getText("shrine.unlisted").waitFor();
-});
-
-defineScene("custom-shrine-delete", async (app, capture) => {
-  await app.open({ route: "/custom-shrine-editor" });
-  await app.getText("customShrine.nearby").waitFor();
-  await capture("custom-shrine-editor");
-  await app.getButton("common.save").click();
-  await capture("custom-shrine-editor-error");
-  await app.getField("customShrine.name").fill("森の祠");
-  await app.getButton("common.save").click();
-  await app.getButton("detail.record").waitFor();
-  await capture("custom-shrine");
-  await app.getButton("common.more").click();
-  await app.getMenuItem("common.delete").click();
-});
-
-defineScene("not-found", async (app) => {
-  await app.open({ route: "/shrine/no-such-id" });
-  await app.getText("error.notFound.title").waitFor();
+  await capture("shrine-picker-location-offer");
+  await searchFor(app, "八幡");
+  await capture("shrine-picker-search", app.getButton("customShrine.add"));
+  await searchFor(app, "森の祠");
+  await app.getText("list.empty.title").waitFor();
 });

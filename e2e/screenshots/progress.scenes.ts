@@ -11,7 +11,13 @@ defineScene("progress-empty", async (app) => {
   await app.getText("progress.regions").waitFor();
 });
 
-defineScene("collection-map", async (app, capture) => {
+defineScene("progress-uncounted", async (app) => {
+  const shrine = { id: "removed", name: "氷室神社", prefectureCode: 29, lat: 34.68, lng: 135.84 };
+  await app.open({ route: "/progress", seed: { visits: [{ shrine }] } });
+  return app.getText("progress.uncounted", { count: 1 });
+});
+
+defineScene("collection-pin-card", async (app, capture) => {
   const { page } = app;
   await app.open({ route: "/progress", seed });
   await capture("progress");
@@ -30,4 +36,6 @@ defineScene("collection-map", async (app, capture) => {
     .click();
   await capture("collection");
   await page.getByRole("radio", { name: app.t("collection.view.map") }).click();
+  await capture("collection-map");
+  await app.getPin(app.language === "ja" ? "住吉大社" : "Sumiyoshi Taisha", "visited").click();
 });
