@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -26,7 +26,8 @@ export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const { position } = useUserLocation();
   const { mapProps, problem, dismissProblem, selection } = useShrinesMap(shrines);
   const { selectedShrineId } = selection;
-  const bottom = insets.bottom + EDGE_INSET;
+  const [cardHeight, setCardHeight] = useState(0);
+  const bottom = insets.bottom + Math.max(EDGE_INSET, cardHeight + SPACING.sm);
 
   return (
     <View style={styles.frame}>
@@ -43,7 +44,10 @@ export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
       <View style={[styles.overlay, { top: SPACING.md }]}>
         {problem && <MapProblemBanner problem={problem} onDismiss={dismissProblem} />}
       </View>
-      <View style={[styles.overlay, { bottom: insets.bottom + SPACING.sm }]}>
+      <View
+        style={[styles.overlay, { bottom: insets.bottom + SPACING.sm }]}
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+      >
         {selectedShrineId && (
           <PinCard key={selectedShrineId} shrineId={selectedShrineId} userPosition={position} />
         )}

@@ -36,7 +36,7 @@ export function JapanMapLegend(): ReactElement {
       {SHADES.map(({ minShrineCount, opacity }) => (
         <View key={minShrineCount} style={styles.legendItem}>
           <View style={[styles.swatch, { backgroundColor: colors.accent, opacity }]} />
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
             {t("progress.legend", { minimum: minShrineCount })}
           </AppText>
         </View>
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
   },
   legendItem: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   swatch: { width: SPACING.md, height: SPACING.md, borderRadius: RADIUS.pill },

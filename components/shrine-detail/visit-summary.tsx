@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { PhotoImage } from "@/components/photo/photo-image";
+import { ViewerLink } from "@/components/photo/viewer-link";
 import { EarlierVisits } from "@/components/shrine-detail/earlier-visits";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
@@ -50,20 +51,16 @@ export function VisitSummary({ shrineId, visits }: VisitSummaryProps): ReactElem
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.strip}
           renderItem={({ item: photo, index }) => (
-            <Touchable
-              aria-label={t("detail.photo", { number: index + 1 })}
-              onPress={() =>
-                router.navigate({
-                  pathname: "/photo-viewer",
-                  params: { shrineId, photoId: photo.id },
-                })
-              }
+            <ViewerLink
+              scope={{ shrineId }}
+              photo={photo}
+              label={t("detail.photo", { number: index + 1 })}
             >
               <PhotoImage
                 photo={photo}
                 style={photo.height > photo.width ? styles.portrait : styles.landscape}
               />
-            </Touchable>
+            </ViewerLink>
           )}
         />
       )}

@@ -54,18 +54,20 @@ export function ShrineRow({
           <OriginBadge origin={shrine.origin} />
         </View>
         <View style={[styles.status, isStacked && styles.stackedStatus]}>
-          <View style={styles.distanceLine}>
-            {shrine.isSaved && (
-              <View accessible role="img" aria-label={t("shrine.saved")}>
-                <Icon name="bookmark" size={16} color="saved" />
-              </View>
-            )}
-            {origin && (
-              <AppText variant="caption" color="textSecondary">
-                {formatDistance(calculateDistance(origin, shrine))}
-              </AppText>
-            )}
-          </View>
+          {(shrine.isSaved || origin) && (
+            <View style={styles.distanceLine}>
+              {shrine.isSaved && (
+                <View accessible role="img" aria-label={t("shrine.saved")}>
+                  <Icon name="bookmark" size={16} color="saved" />
+                </View>
+              )}
+              {origin && (
+                <AppText variant="caption" color="textSecondary">
+                  {formatDistance(calculateDistance(origin, shrine))}
+                </AppText>
+              )}
+            </View>
+          )}
           {shrine.isVisited && <VisitedBadge />}
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp, type RenderAppOptions } from "@/tests/support/render-app";
@@ -86,6 +86,17 @@ describe("collections", () => {
 
     const pins = await screen.findAllByRole("button", { name: "Hachiman Jinja, unvisited" });
     expect(pins).toHaveLength(2);
+  });
+
+  test("the map keeps its attribution above a pin's card", async () => {
+    await renderProgress({ route: "/collection/hachiman-pair" });
+    await userEvent.press(await screen.findByRole("radio", { name: "Map" }));
+    const [pin] = await screen.findAllByRole("button", { name: "Hachiman Jinja, unvisited" });
+    await userEvent.press(pin!);
+
+    fireEvent(await findButton(/八幡神社/), "layout", { nativeEvent: { layout: { height: 200 } } });
+
+    expect(screen.getByTestId("map").props.contentInsets.bottom).toBeGreaterThan(200);
   });
 
   test("a complete one has a seal", async () => {
