@@ -21,26 +21,37 @@ import { selectCoverPhoto } from "@/model/cover-photo";
 import type { TimelineEntry } from "@/model/timeline";
 import type { Photo, VisitTag } from "@/model/visit";
 
-/** A column beside the text and never under it, so that no photo lowers the text's contrast. */
-function FadingCover({ photo }: { photo: Photo | undefined }): ReactElement {
+function FadingPhoto({ photo }: { photo: Photo }): ReactElement {
   const { card } = useColors();
+  return (
+    <>
+      <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[card, `${card}66`, `${card}00`]}
+        locations={[0, 0.28, 0.55]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}
+
+/** A column beside the text and never under it, so that no photo lowers the text's contrast. */
+function RowCover({ photo }: { photo: Photo | undefined }): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
     <View aria-hidden style={[styles.cover, isTextLarge && styles.narrowCover]}>
-      {photo ? (
-        <>
-          <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
-          <LinearGradient
-            colors={[card, `${card}66`, `${card}00`]}
-            locations={[0, 0.28, 0.55]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={StyleSheet.absoluteFill}
-          />
-        </>
+      {photo && !photo.isGoshuin ? (
+        <FadingPhoto photo={photo} />
       ) : (
-        <View style={styles.torii}>
-          <ToriiIcon size={isTextLarge ? 48 : 80} color="accentTint" />
+        <View style={styles.inset}>
+          {photo ? (
+            // Cropped to the row, neighbouring goshuin would read as one line of calligraphy.
+            <PhotoImage photo={photo} contentFit="contain" style={styles.goshuin} />
+          ) : (
+            <ToriiIcon size={isTextLarge ? 48 : 80} color="accentTint" />
+          )}
         </View>
       )}
     </View>
@@ -91,7 +102,7 @@ export function VisitRow({ entry: { visit, shrine }, showsNotes }: VisitRowProps
           </View>
         )}
       </View>
-      <FadingCover photo={selectCoverPhoto(visit.photos) ?? visit.photos[0]} />
+      <RowCover photo={selectCoverPhoto(visit.photos) ?? visit.photos[0]} />
     </Touchable>
   );
 }
@@ -117,5 +128,6 @@ const styles = StyleSheet.create({
   tags: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   cover: { width: "44%", justifyContent: "center" },
   narrowCover: { width: "24%" },
-  torii: { alignItems: "flex-end", paddingRight: "16%" },
+  inset: { alignItems: "flex-end", paddingRight: "16%" },
+  goshuin: { width: 80, maxWidth: "100%", height: 96 },
 });

@@ -2,7 +2,7 @@ import { clamp, range } from "es-toolkit";
 import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Star } from "@/components/ui/rating-stars";
@@ -12,9 +12,13 @@ import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useVisitField, type VisitFieldProps } from "@/hooks/visit-editor/use-visit-field";
 import { MAX_RATING } from "@/model/visit";
 
+/** In a narrower window, full-size stars would touch the label. */
+const MIN_REGULAR_WIDTH = 360;
+
 /** The label is the screen reader's adjustable control, and each star is a radio button. */
 export function RatingField({ control }: VisitFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { value, error, onChange } = useVisitField(control, "rating");
 
   function selectRating(rating: number): void {
@@ -40,7 +44,7 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
       >
         <AppText variant="row">{t("visit.field.rating")}</AppText>
       </View>
-      <View role="radiogroup" style={styles.stars}>
+      <View role="radiogroup" style={[styles.stars, isNarrow && styles.narrowStars]}>
         {range(1, MAX_RATING + 1).map((rating) => (
           <Touchable
             key={rating}
@@ -50,7 +54,7 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
             onPress={() => selectRating(rating)}
             style={styles.star}
           >
-            <Star isFilled={rating <= value} size={30} />
+            <Star isFilled={rating <= value} size={isNarrow ? 28 : 32} />
           </Touchable>
         ))}
       </View>
@@ -60,7 +64,8 @@ export function RatingField({ control }: VisitFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  // The targets are wider than their glyphs; this margin keeps one line at a width of 320.
-  stars: { flexDirection: "row", marginRight: -SPACING.md },
+  // The targets are wider than their glyphs; the margin aligns the last glyph with the date.
+  stars: { flexDirection: "row", marginRight: -SPACING.sm },
+  narrowStars: { marginRight: -SPACING.md },
   star: { alignItems: "center", justifyContent: "center" },
 });

@@ -31,6 +31,15 @@ defineScene("visits-empty", async (app) => {
   await app.getText("visits.empty.title").waitFor();
 });
 
+defineScene("visits-goshuin-covers", async (app) => {
+  const visits = ["八坂神社", "貴船神社", "伏見稲荷大社"].map((shrine) => ({
+    shrine,
+    pictures: ["goshuin" as const],
+  }));
+  await app.open({ route: "/visits", seed: { visits } });
+  await app.page.getByText("貴船神社").waitFor();
+});
+
 defineScene("journey-offline", async (app, capture) => {
   await app.open({ route: "/visits", seed: SPARSE_SEED, switches: { isOffline: true } });
   await app.getText("shrine.unlisted").waitFor();

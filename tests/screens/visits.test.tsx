@@ -99,6 +99,14 @@ test("a row decodes the thumbnail of its photo", async () => {
   expect(image.props.source[0].uri).toContain(".thumbnail.");
 });
 
+test("a row shows a goshuin uncropped", async () => {
+  await renderVisits({ seed: { visits: [{ shrine: "yasaka", pictures: ["goshuin"] }] } });
+
+  const image = await screen.findByTestId("photo-image", { includeHiddenElements: true });
+
+  expect(image).toHaveProp("contentFit", "contain");
+});
+
 test("a row marks a shrine that is no longer listed", async () => {
   await renderVisits({ seed: { visits: [{ shrine: UNLISTED_SHRINE }] } });
 
