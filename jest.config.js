@@ -54,5 +54,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves a core for the main process, which only waits.
   maxWorkers: "100%",
+  // A worker's heap grows with each file, and Jest kills a worker that takes over 500 ms to exit.
+  workerIdleMemoryLimit: "500MB",
   projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
 };
