@@ -5,6 +5,7 @@ import { SummaryCard } from "@/components/archive/summary-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ScrollContent } from "@/components/ui/screen";
 import { StepHeading } from "@/components/ui/step-heading";
@@ -51,9 +52,15 @@ export function PreviewStep({ preview, onConfirm, onCancel }: PreviewStepProps):
             onPress={() => setRestoresDeleted(!restoresDeleted)}
           >
             <ListRow
-              icon={restoresDeleted ? "checkbox-marked" : "checkbox-blank-outline"}
               label={t("archive.restore.label")}
               description={t("archive.restore.description")}
+              accessory={
+                <Icon
+                  name={restoresDeleted ? "checkbox-marked" : "checkbox-blank-outline"}
+                  size={28}
+                  color="accent"
+                />
+              }
             />
           </Touchable>
         </CardGroup>
