@@ -34,8 +34,12 @@ test("signing in on a second device restores everything", async ({ app, secondAp
   const expectedDigests = await getOriginalDigests(app);
   expect(Object.keys(expectedDigests)).toHaveLength(2);
 
-  await secondApp.open({ route: "/settings" });
-  await signIn(secondApp, email);
+  await secondApp.open({ route: "/visits" });
+  await secondApp.getButton("visits.empty.restore").click();
+  await secondApp.getButton("archive.newPhone.signIn").click();
+  await secondApp.getField("signIn.email.label").fill(email);
+  await secondApp.getButton("signIn.email.submit").click();
+  await secondApp.getField("signIn.code.label").fill(await secondApp.waitForCode(email));
 
   await expect.poll(() => getOriginalDigests(secondApp)).toEqual(expectedDigests);
   await expectRestoredSeed(secondApp);
