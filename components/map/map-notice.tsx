@@ -37,7 +37,7 @@ export function MapNotice({ map }: { map: MapScreenState }): ReactElement {
       <Banner
         isError
         icon="alert-circle-outline"
-        title={t("error.load.title")}
+        title={t("map.pinsFailed.title")}
         action={{ label: t("common.retry"), onPress: map.reloadMarkers }}
       />
     );

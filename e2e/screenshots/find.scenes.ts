@@ -43,7 +43,7 @@ defineScene("map-load-failed", async (app, capture) => {
   await app.getButton("common.close").click();
   await app.setSwitches({ databaseFault: "error" });
   await app.page.getByRole("radio", { name: app.t("filter.unvisited") }).click();
-  await app.getText("error.load.title").waitFor();
+  await app.getText("map.pinsFailed.title").waitFor();
 });
 
 defineScene("map-offline", async (app, capture) => {

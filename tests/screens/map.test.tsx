@@ -179,3 +179,16 @@ test("the offline banner can be closed", async () => {
 
   expect(screen.queryByText("Map unavailable offline")).not.toBeOnTheScreen();
 });
+
+test("pins that fail to load come back on a retry", async () => {
+  const app = await renderMap();
+  await screen.findByRole("button", { name: "Yasaka Jinja, unvisited" });
+  await app.setSwitches({ databaseFault: "error" });
+  await userEvent.press(screen.getByRole("radio", { name: "Unvisited" }));
+  await screen.findByText("Couldn’t load the pins");
+  await app.setSwitches({ databaseFault: "none" });
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("button", { name: "Yasaka Jinja, unvisited" })).toBeOnTheScreen();
+});
