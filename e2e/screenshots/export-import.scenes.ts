@@ -10,8 +10,8 @@ import {
   readManifestJson,
   rewriteFiles,
   rewriteManifest,
-  writeTemporaryFile,
 } from "@/tests/support/archive-edits";
+import { writeTemporaryFile } from "@/tests/support/temporary-files";
 
 import type { AppDriver } from "../support/app-driver";
 import { defineScene } from "../support/scene";
@@ -29,7 +29,8 @@ const seed: Seed = {
 const FIXTURE_PATH = "tests/store/archive/fixtures/version-1.zip";
 
 async function chooseArchive(app: AppDriver, bytes: Uint8Array) {
-  await app.chooseFiles(app.getText("archive.import.action"), [await writeTemporaryFile(bytes)]);
+  const filePath = writeTemporaryFile("archive.zip", bytes);
+  await app.chooseFiles(app.getText("archive.import.action"), [filePath]);
 }
 
 async function exportArchive(app: AppDriver) {

@@ -1,18 +1,7 @@
-import fs from "node:fs/promises";
-import path from "node:path";
-
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from "fflate";
-
-import { createTemporaryDirectory } from "./temporary-files";
 
 const DIRECTORY_OFFSETS = { flags: 8, method: 10, byteCount: 24 };
 const DIRECTORY_HEADER_BYTE_COUNT = 46;
-
-export async function writeTemporaryFile(bytes: Uint8Array) {
-  const filePath = path.join(createTemporaryDirectory(), "archive.zip");
-  await fs.writeFile(filePath, bytes);
-  return filePath;
-}
 
 /** Extracts the archive, lets `editFiles` change the files, and compresses them again. */
 export function rewriteFiles(bytes: Uint8Array, editFiles: (files: Unzipped) => void) {
