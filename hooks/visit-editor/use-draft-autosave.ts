@@ -20,6 +20,8 @@ export function useDraftAutosave(
 ): DraftAutosave {
   const { store } = useRuntime();
   const isStopped = useRef(false);
+  const lastWrite = useRef(Promise.resolve());
+  const isWriteQueued = useRef(false);
 
   async function storeDraft({ keepsUnchanged = false } = {}): Promise<void> {
     if (isStopped.current) return;
@@ -32,7 +34,17 @@ export function useDraftAutosave(
     await Promise.allSettled([write]);
   }
 
-  const handleChange = useEffectEvent(() => void storeDraft());
+  // Changes made during a write share the next one, so that Save never waits behind a backlog.
+  function queueWrite(): void {
+    if (isWriteQueued.current) return;
+    isWriteQueued.current = true;
+    lastWrite.current = lastWrite.current.then(() => {
+      isWriteQueued.current = false;
+      return storeDraft();
+    });
+  }
+
+  const handleChange = useEffectEvent(queueWrite);
   useEffect(() => {
     // This removes a restored draft that was stored unchanged.
     handleChange();
@@ -41,6 +53,7 @@ export function useDraftAutosave(
 
   return {
     async runWithStoredDraft(task) {
+      await lastWrite.current;
       await storeDraft({ keepsUnchanged: true });
       return task().finally(storeDraft);
     },
@@ -48,6 +61,7 @@ export function useDraftAutosave(
       isStopped.current = true;
       return write().catch((error: unknown) => {
         isStopped.current = false;
+        queueWrite();
         throw error;
       });
     },

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { getVisitDraft } from "@/store/visit-drafts";
+import * as visitDrafts from "@/store/visit-drafts";
 import { pressButton } from "@/tests/support/press-button";
 import {
   addPhotos,
@@ -20,7 +20,9 @@ async function renderDraft() {
   await addPhotos(app, [await createSmallImage()]);
   enterNotes("Unsaved");
   await waitFor(async () =>
-    expect((await getVisitDraft(app.store.database.reader))?.content.notes).toBe("Unsaved"),
+    expect((await visitDrafts.getVisitDraft(app.store.database.reader))?.content.notes).toBe(
+      "Unsaved",
+    ),
   );
   return app;
 }
@@ -62,7 +64,27 @@ test("a cancelled pick in an unchanged editor leaves no draft", async () => {
   await pressButton("Gallery");
 
   await waitFor(() => expect(pickImages).toHaveBeenCalled());
-  await waitFor(async () => expect(await getVisitDraft(app.store.database.reader)).toBeNull());
+  await waitFor(async () =>
+    expect(await visitDrafts.getVisitDraft(app.store.database.reader)).toBeNull(),
+  );
+});
+
+test("notes typed during a slow write are stored by one further write", async () => {
+  const app = await renderNewVisit();
+  const saveVisitDraft = jest.spyOn(visitDrafts, "saveVisitDraft");
+  await app.setSwitches({ databaseFault: "stall" });
+  enterNotes("R");
+  await waitFor(() => expect(saveVisitDraft).toHaveBeenCalled());
+
+  ["Ra", "Rai", "Rain"].forEach(enterNotes);
+  await app.setSwitches({ databaseFault: "none" });
+
+  await waitFor(() =>
+    expect(saveVisitDraft.mock.calls.map(([, draft]) => draft.content.notes)).toEqual([
+      "R",
+      "Rain",
+    ]),
+  );
 });
 
 test("saving deletes the draft", async () => {
@@ -70,7 +92,7 @@ test("saving deletes the draft", async () => {
 
   await saveEditor(app);
 
-  expect(await getVisitDraft(app.store.database.reader)).toBeNull();
+  expect(await visitDrafts.getVisitDraft(app.store.database.reader)).toBeNull();
 });
 
 test("discarding a restored editor deletes the draft", async () => {
@@ -82,7 +104,7 @@ test("discarding a restored editor deletes the draft", async () => {
   await answerDialog("Discard");
 
   await waitForEditorToClose();
-  expect(await getVisitDraft(app.store.database.reader)).toBeNull();
+  expect(await visitDrafts.getVisitDraft(app.store.database.reader)).toBeNull();
 });
 
 test("the editor of another shrine offers to finish the waiting draft", async () => {
