@@ -28,11 +28,11 @@ export function RangeMap({ range, hasRoute }: RangeMapProps): ReactElement {
 
 function FixedMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const { t } = useTranslation();
-  const { mapProps, problem } = useShrinesMap(shrines);
+  const { mapProps, problem } = useShrinesMap(shrines, route);
   return (
     <>
       <View style={styles.map}>
-        <AppMap {...mapProps} isInteractive={false} route={route} contentInsets={CARD_INSETS} />
+        <AppMap {...mapProps} isInteractive={false} contentInsets={CARD_INSETS} />
       </View>
       {problem && (
         <View style={styles.notice}>

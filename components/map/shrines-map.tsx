@@ -24,7 +24,7 @@ export type ShrinesMapProps = {
 export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useUserLocation();
-  const { mapProps, problem, dismissProblem, selection } = useShrinesMap(shrines);
+  const { mapProps, problem, dismissProblem, selection } = useShrinesMap(shrines, route);
   const { selectedShrineId } = selection;
   const [cardHeight, setCardHeight] = useState(0);
   const bottom = insets.bottom + Math.max(EDGE_INSET, cardHeight + SPACING.sm);
@@ -34,7 +34,6 @@ export function ShrinesMap({ shrines, route }: ShrinesMapProps): ReactElement {
       <AppMap
         {...mapProps}
         isInteractive
-        route={route}
         selectedMarkerId={selectedShrineId}
         userPosition={position}
         contentInsets={{ top: EDGE_INSET, left: EDGE_INSET, right: EDGE_INSET, bottom }}

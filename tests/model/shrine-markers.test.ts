@@ -4,7 +4,7 @@ import { calculateRadiusBounds } from "@/model/geo";
 import { MARKER_POINTS } from "@/model/map-clusters";
 import { calculateMapDistance, convertToMapUnits, projectToMap } from "@/model/map-projection";
 import type { ShrineSummary } from "@/model/shrine";
-import { arrangeShrineMarkers } from "@/model/shrine-markers";
+import { arrangeShrineMarkers, snapRouteToMarkers } from "@/model/shrine-markers";
 
 const CENTER = { lat: 35, lng: 135.7 };
 const VIEWPORT = { center: CENTER, zoom: 8, bounds: calculateRadiusBounds(CENTER, 50_000) };
@@ -56,4 +56,21 @@ test("many shrines merge into a few clusters that count them all", () => {
   expect(sumBy(markers, (marker) => (marker.kind === "cluster" ? marker.shrineCount : 1))).toBe(
     2500,
   );
+});
+
+describe("a route", () => {
+  const shrines = createShrines(10);
+  const markers = arrangeShrineMarkers(shrines, VIEWPORT, "en");
+
+  test("ends on the cluster of its last stop", () => {
+    const route = snapRouteToMarkers(shrines, markers, VIEWPORT.zoom);
+
+    expect(route.at(-1)!.lat).toBeCloseTo(markers[0]!.lat, 4);
+  });
+
+  test("keeps a stop that is out of view", () => {
+    const tokyo = { lat: 35.68, lng: 139.77 };
+
+    expect(snapRouteToMarkers([tokyo], markers, VIEWPORT.zoom)).toEqual([tokyo]);
+  });
 });
