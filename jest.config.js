@@ -1,7 +1,14 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 /** Packages that publish only ES modules, which Jest has to transform. */
-const ESM_PACKAGES = ["@svg-maps", "image-dimensions", "p-limit", "quick-lru", "yocto-queue"];
+const ESM_PACKAGES = [
+  "@svg-maps",
+  "image-dimensions",
+  "p-limit",
+  "quick-lru",
+  "quickselect",
+  "yocto-queue",
+];
 
 const SHARED_SETUP_FILES = [
   "<rootDir>/tests/support/setup-console.ts",

@@ -1,3 +1,5 @@
+import quickselect from "quickselect";
+
 import { convertToUnitVector, type UnitVector } from "@/model/catalogue-blocks";
 import type { Language } from "@/model/language";
 import { getSortOrigin, type ShrineQuery } from "@/model/search/shrine-query";
@@ -34,9 +36,19 @@ export function createKeyGetter(
   };
 }
 
+/** Returns a key that at least `count` of `keys` do not exceed, and that no greater one is near. */
+function findUpperBound(keys: number[], count: number): number {
+  if (count >= keys.length) return Infinity;
+  const partitionedKeys = keys.slice();
+  quickselect(partitionedKeys, count - 1);
+  let bound = partitionedKeys[count - 1] ?? Infinity;
+  while (keys.some((key) => key > bound && key <= bound + KEY_TOLERANCE)) bound += KEY_TOLERANCE;
+  return bound;
+}
+
 /**
- * Splits shrine `numbers` into batches of growing size. Every shrine of a batch sorts before
- * every shrine of the next; within a batch they are unsorted.
+ * Splits shrine `numbers` into batches of growing size. Every shrine of a batch sorts before every
+ * shrine of the next; within a batch they are unsorted.
  */
 export function* splitIntoOrderedBatches(
   numbers: number[],
@@ -44,17 +56,16 @@ export function* splitIntoOrderedBatches(
   firstBatchSize: number,
 ): Generator<number[]> {
   const keys = numbers.map(getKey);
-  const sortedKeys = new Float64Array(keys).sort();
-  const getSortedKey = (index: number): number => sortedKeys[index] ?? Infinity;
-
-  for (let start = 0, size = firstBatchSize; start < keys.length; size *= BATCH_GROWTH_FACTOR) {
-    let end = start + size;
-    while (getSortedKey(end) - getSortedKey(end - 1) <= KEY_TOLERANCE) end += 1;
-    const [minKey, nextKey] = [getSortedKey(start), getSortedKey(end)];
-    yield numbers.filter((_, index) => {
+  let lowerBound = -Infinity;
+  let yieldedCount = 0;
+  for (let size = firstBatchSize; yieldedCount < numbers.length; size *= BATCH_GROWTH_FACTOR) {
+    const upperBound = findUpperBound(keys, yieldedCount + size);
+    const batch = numbers.filter((_, index) => {
       const key = keys[index] ?? Infinity;
-      return key >= minKey && key < nextKey;
+      return key > lowerBound && key <= upperBound;
     });
-    start = end;
+    yield batch;
+    lowerBound = upperBound;
+    yieldedCount += batch.length;
   }
 }

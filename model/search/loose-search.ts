@@ -33,13 +33,12 @@ function shortenTokyo(text: string): string {
 export function createAreaTerms(
   shrine: CatalogueShrine,
   prefecture: Prefecture | undefined,
-  createTerms: typeof createSearchTerms,
 ): string {
   const names = [prefecture?.nameEn, shrine.municipalityEn, shrine.addressEn].flatMap(
     (name) => name?.split(/[\s,]+/) ?? [],
   );
   const address = unifyParticles(normalizeSearchText(shortenTokyo(shrine.address)));
-  return joinSearchTerms([address, ...[shrine.municipality, ...names].flatMap(createTerms)]);
+  return joinSearchTerms([address, ...[shrine.municipality, ...names].flatMap(createSearchTerms)]);
 }
 
 function createToken(word: string): SearchToken {

@@ -1,3 +1,6 @@
+import { memoize } from "es-toolkit";
+import QuickLRU from "quick-lru";
+
 import {
   foldRomaji,
   isHiragana,
@@ -11,8 +14,9 @@ import {
 /** Precedes every stored term. Normalized text never holds it, so no match spans two terms. */
 export const TERM_START = "\n";
 
-/** Returns the forms under which a name, reading or alias is found. */
-export function createSearchTerms(text: string): string[] {
+const MAX_CACHED_TEXT_COUNT = 5000;
+
+function deriveSearchTerms(text: string): string[] {
   const normalizedText = normalizeSearchText(text);
   if (isHiragana(normalizedText)) return [normalizedText, romanizeKana(normalizedText)];
   if (/^[a-z]+$/.test(normalizedText)) {
@@ -22,6 +26,14 @@ export function createSearchTerms(text: string): string[] {
   const unifiedText = unifyParticles(normalizedText);
   return [normalizedText, unifiedText, removeParticles(unifiedText)];
 }
+
+/**
+ * Returns the forms under which a name, reading or alias is found. They are cached, because hundreds
+ * of shrines share a name and successive keystrokes suggest the same shrines.
+ */
+export const createSearchTerms = memoize(deriveSearchTerms, {
+  cache: new QuickLRU<string, string[]>({ maxSize: MAX_CACHED_TEXT_COUNT }),
+});
 
 /** Joins `terms` into the column value that patterns are matched against. */
 export function joinSearchTerms(terms: string[]): string {
@@ -33,6 +45,7 @@ export function joinSearchTerms(terms: string[]): string {
 
 /** The JavaScript counterpart of the SQL match, for text that is not in the catalogue's index. */
 export function matchesPatterns(text: string, patterns: string[]): boolean {
-  const terms = joinSearchTerms(createSearchTerms(text));
-  return patterns.some((pattern) => terms.includes(pattern));
+  return createSearchTerms(text).some((term) =>
+    patterns.some((pattern) => (TERM_START + term).includes(pattern)),
+  );
 }

@@ -43,6 +43,7 @@ const MAX_MATCH_COUNT = 12;
 
 /** So few sounds occur inside unrelated names: "oji" in Hokkaido Jingu, "usa" in Asakusa. */
 const SHORT_PHONETIC_TEXT = /^([a-z]{1,3}|[ぁ-ゖ]{1,2})$/;
+const LATIN_LETTER = /[a-z]/i;
 const SEVERAL_LATIN_WORDS = /[a-z]\s+[a-z]/i;
 
 function anchorPatterns(patterns: string[]): string[] {
@@ -120,12 +121,13 @@ async function findFallbackSuggestions(
 }
 
 /** Prefers an alias in the script that was typed: "shimogamo" shows the Latin one. */
-function selectMatchedAlias(aliases: string[], patterns: string[]): string | null {
-  const isLatin = (text: string): boolean => /[a-z]/i.test(text);
-  const hasTypedScript = (alias: string): boolean => isLatin(alias) === patterns.some(isLatin);
+function createAliasSelector(patterns: string[]): (aliases: string[]) => string | null {
+  const isTextLatin = patterns.some((pattern) => LATIN_LETTER.test(pattern));
   const aliasPatterns = createAliasPatterns(patterns);
-  const orderedAliases = partition(aliases, hasTypedScript).flat();
-  return orderedAliases.find((alias) => matchesPatterns(alias, aliasPatterns)) ?? null;
+  return (aliases) =>
+    partition(aliases, (alias) => LATIN_LETTER.test(alias) === isTextLatin)
+      .flat()
+      .find((alias) => matchesPatterns(alias, aliasPatterns)) ?? null;
 }
 
 function rateSuggestion({ prominence, score }: RankedMatch, canLead: boolean): SuggestionStrength {
@@ -145,6 +147,7 @@ export async function findSearchHighlights(
     return { bestKnown: [], suggestions: await findFallbackSuggestions(reader, query, patterns) };
   }
 
+  const selectMatchedAlias = createAliasSelector(patterns);
   const nameMatches = matches.filter((match) => !match.aliases);
   const topNameIndex = nameMatches[0] ? matches.indexOf(nameMatches[0]) : Infinity;
   const leadingLimit = Math.min(topNameIndex, MAX_LEADING_COUNT);
@@ -152,7 +155,7 @@ export async function findSearchHighlights(
     bestKnown: nameMatches.slice(0, MAX_BEST_KNOWN_COUNT).map((match) => match.shrine),
     suggestions: matches.flatMap((match, index) => {
       if (!match.aliases) return [];
-      const matchedAlias = selectMatchedAlias(match.aliases, patterns);
+      const matchedAlias = selectMatchedAlias(match.aliases);
       const strength = rateSuggestion(match, index < leadingLimit);
       return [{ shrine: match.shrine, matchedAlias, strength }];
     }),

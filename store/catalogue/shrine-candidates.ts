@@ -39,13 +39,17 @@ export async function findCandidates(
       (await selectNumbers(reader, sql`prefecture_code = ${prefectureCode}`)),
   ]);
   const textNumbers = patterns.length > 0 ? await findNameCandidates(reader, patterns) : null;
-  const numbers = textNumbers ?? (filterSets[0] && [...filterSets[0]]);
+  const [firstSet] = filterSets;
+  const numbers = textNumbers ?? (firstSet && [...firstSet]);
   if (!numbers) return null;
 
-  const excludedSet = visitedFilter === "unvisited" ? await getVisitedNumbers(reader) : null;
-  return numbers.filter(
-    (number) => filterSets.every((set) => set.has(number)) && !excludedSet?.has(number),
+  const includedNumbers = filterSets.reduce(
+    (remaining, set) => remaining.filter((number) => set.has(number)),
+    numbers,
   );
+  if (visitedFilter !== "unvisited") return includedNumbers;
+  const visitedNumbers = await getVisitedNumbers(reader);
+  return includedNumbers.filter((number) => !visitedNumbers.has(number));
 }
 
 /** Builds a FROM clause for the shrines of `numbers`, or for all when it is null. */

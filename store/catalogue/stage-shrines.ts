@@ -1,5 +1,4 @@
 import { sql } from "drizzle-orm";
-import { memoize } from "es-toolkit";
 
 import type { Catalogue, CatalogueShrine } from "@/model/catalogue";
 import { forEachBatch, yieldIfDue } from "@/model/catalogue-batches";
@@ -29,13 +28,12 @@ function createShrineRows(
   source: CatalogueShrine,
   number: number,
   catalogue: Catalogue,
-  createTerms: typeof createSearchTerms,
 ): ShrineRows {
   const { id, name, nameEn, prefectureCode, municipality, municipalityEn, ...rest } = source;
   const { lat, lng, prominence = 0, alternativeReadings = [], ...details } = rest;
   const aliases = [...(source.aliases ?? []), ...alternativeReadings];
   const prefecture = catalogue.prefectures.find(({ code }) => code === prefectureCode);
-  const areaTerms = createAreaTerms(source, prefecture, createTerms);
+  const areaTerms = createAreaTerms(source, prefecture);
   return {
     shrine: {
       number,
@@ -48,8 +46,8 @@ function createShrineRows(
       lat,
       lng,
       prominence,
-      nameTerms: joinSearchTerms([name, source.nameReading, nameEn].flatMap(createTerms)),
-      aliasTerms: joinSearchTerms(aliases.flatMap(createTerms)),
+      nameTerms: joinSearchTerms([name, source.nameReading, nameEn].flatMap(createSearchTerms)),
+      aliasTerms: joinSearchTerms(aliases.flatMap(createSearchTerms)),
       sortKeyJa: createSortKey(source, "ja"),
       sortKeyEn: createSortKey(source, "en"),
       ...convertToUnitVector(source),
@@ -119,8 +117,6 @@ export async function stageShrines(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const shrineCount = catalogue.shrines.length;
-  // Hundreds of shrines share a name, so the terms of each text are computed once.
-  const createTerms = memoize(createSearchTerms);
   const termIndex = createTermIndex();
   let stagedCount = 0;
 
@@ -128,9 +124,7 @@ export async function stageShrines(
   await forEachBatch(blocks, BLOCKS_PER_TRANSACTION, async (batch) => {
     const rowsByBlock: ShrineRows[][] = [];
     for (const block of batch) {
-      const rows = block.map((source) =>
-        createShrineRows(source, (stagedCount += 1), catalogue, createTerms),
-      );
+      const rows = block.map((source) => createShrineRows(source, (stagedCount += 1), catalogue));
       rows.forEach((row) => addShrineTerms(termIndex, row.shrine));
       rowsByBlock.push(rows);
       await yieldIfDue();
