@@ -61,7 +61,7 @@ function JourneyOverview({ journey }: JourneyProps): ReactElement {
               <RangeMapCard
                 hasRoute
                 range={journey}
-                onExpand={() => router.push(`/journey/${startDate}?view=map`)}
+                onExpand={() => router.navigate(`/journey/${startDate}/map`)}
               />
               <JourneyPhotos entries={entries} onEndReached={visitList.loadNextPage} />
             </View>
@@ -72,19 +72,22 @@ function JourneyOverview({ journey }: JourneyProps): ReactElement {
   );
 }
 
-type JourneyScreenProps = JourneyProps & { isMapExpanded: boolean };
-
-export function JourneyScreen({ journey, isMapExpanded }: JourneyScreenProps): ReactElement {
+export function JourneyScreen({ journey }: JourneyProps): ReactElement {
   const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t("journey.title")} />
+      <JourneyOverview journey={journey} />
+    </Screen>
+  );
+}
+
+export function JourneyMapScreen({ journey }: JourneyProps): ReactElement {
   const { title } = useJourneyLabels(journey);
   return (
     <Screen>
-      <StackHeader title={isMapExpanded ? title : t("journey.title")} />
-      {isMapExpanded ? (
-        <RangeMap hasRoute range={journey} />
-      ) : (
-        <JourneyOverview journey={journey} />
-      )}
+      <StackHeader title={title} />
+      <RangeMap hasRoute range={journey} />
     </Screen>
   );
 }

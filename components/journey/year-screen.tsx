@@ -32,7 +32,7 @@ function YearHeader({ summary }: YearProps): ReactElement {
       <RangeMapCard
         hasRoute={false}
         range={createYearRange(summary.year)}
-        onExpand={() => router.push(`/year/${summary.year}?view=map`)}
+        onExpand={() => router.navigate(`/year/${summary.year}/map`)}
       />
       {summary.newPrefectureCodes.length > 0 && (
         <Section title={t("year.firstVisits")}>
@@ -62,18 +62,22 @@ function YearOverview({ summary }: YearProps): ReactElement {
   );
 }
 
-type YearScreenProps = YearProps & { isMapExpanded: boolean };
-
-export function YearScreen({ summary, isMapExpanded }: YearScreenProps): ReactElement {
+export function YearScreen({ summary }: YearProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
       <StackHeader title={t("year.title", { year: summary.year })} />
-      {isMapExpanded ? (
-        <RangeMap hasRoute={false} range={createYearRange(summary.year)} />
-      ) : (
-        <YearOverview summary={summary} />
-      )}
+      <YearOverview summary={summary} />
+    </Screen>
+  );
+}
+
+export function YearMapScreen({ summary }: YearProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t("year.title", { year: summary.year })} />
+      <RangeMap hasRoute={false} range={createYearRange(summary.year)} />
     </Screen>
   );
 }

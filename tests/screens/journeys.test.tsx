@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { Seed } from "@/dev/demo/seed";
 import { pressButton } from "@/tests/support/press-button";
@@ -87,6 +87,21 @@ test("the full map is interactive and keeps the route", async () => {
 
   expect(await findMapProps()).toMatchObject({ isInteractive: true, route: { length: 3 } });
 });
+
+test.each(["/journey/2026-04-04", "/year/2025"])(
+  "a double tap on the map of %s opens one full map",
+  async (route) => {
+    await renderRoute(route);
+    const expandButton = await screen.findByRole("button", { name: "Open the full map" });
+
+    fireEvent.press(expandButton);
+    fireEvent.press(expandButton);
+    await findMapProps();
+    await pressButton("Back");
+
+    expect(screen).toHavePathname(route);
+  },
+);
 
 test("offline, a journey says that its map is unavailable", async () => {
   await renderRoute("/journey/2026-04-04", { switches: { isOffline: true } });

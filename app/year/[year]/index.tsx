@@ -6,11 +6,7 @@ import { RecordScreen } from "@/components/ui/record-screen";
 import { useYearSummary } from "@/hooks/journal/use-journeys";
 
 export default function YearRoute(): ReactElement {
-  const { year, view } = useLocalSearchParams<{ year: string; view?: string }>();
+  const { year } = useLocalSearchParams<{ year: string }>();
   const query = useYearSummary(Number(year));
-  return (
-    <RecordScreen query={query}>
-      {(summary) => <YearScreen summary={summary} isMapExpanded={view === "map"} />}
-    </RecordScreen>
-  );
+  return <RecordScreen query={query}>{(summary) => <YearScreen summary={summary} />}</RecordScreen>;
 }

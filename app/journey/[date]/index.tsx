@@ -6,11 +6,9 @@ import { RecordScreen } from "@/components/ui/record-screen";
 import { useJourney } from "@/hooks/journal/use-journeys";
 
 export default function JourneyRoute(): ReactElement {
-  const { date, view } = useLocalSearchParams<{ date: string; view?: string }>();
+  const { date } = useLocalSearchParams<{ date: string }>();
   const query = useJourney(date);
   return (
-    <RecordScreen query={query}>
-      {(journey) => <JourneyScreen journey={journey} isMapExpanded={view === "map"} />}
-    </RecordScreen>
+    <RecordScreen query={query}>{(journey) => <JourneyScreen journey={journey} />}</RecordScreen>
   );
 }
