@@ -21,6 +21,7 @@ export type MapViewProps = {
   isInteractive: boolean;
   /** The edges that other views cover; the camera and the attribution stay clear of them. */
   contentInsets?: EdgeInsets;
+  isOnline: boolean;
   language: Language;
   themeName: ThemeName;
   onMarkerPress?(marker: MapMarker): void;

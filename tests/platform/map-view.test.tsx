@@ -50,7 +50,7 @@ describe("set-up", () => {
 
   test("sends iOS the projection again after a style has loaded", () => {
     renderMap();
-    getMapProps().onDidFinishLoadingStyle();
+    act(() => getMapProps().onDidFinishLoadingStyle());
 
     expect(setNativeProps.mock.calls).toEqual(
       Platform.OS === "ios" ? [[{ projection: "mercator" }]] : [],
@@ -164,7 +164,7 @@ describe("events", () => {
   ])("reports %s as %s", (eventName, expected) => {
     const onLoadStateChange = jest.fn();
     renderMap({ onLoadStateChange });
-    getMapProps()[eventName]();
+    act(() => getMapProps()[eventName]());
 
     expect(onLoadStateChange).toHaveBeenCalledWith(expected);
   });

@@ -3,20 +3,16 @@ import { type ReactElement, useRef } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SPACING, type ThemeName } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import type { MapViewport } from "@/model/map";
 import { CameraController } from "@/platform/native/map/camera-controller";
 import { convertFromPosition } from "@/platform/native/map/geojson";
 import { MarkerLayers } from "@/platform/native/map/marker-layers";
 import { RouteLayer } from "@/platform/native/map/route-layer";
+import { useMapStyle } from "@/platform/native/map/use-map-style";
 import { UserPositionLayers } from "@/platform/native/map/user-position-layers";
 import type { MapViewProps } from "@/platform/views";
 
-// Classic styles, because `localizeLabels` has no effect on Mapbox Standard.
-const STYLE_URLS: Record<ThemeName, string> = {
-  light: "mapbox://styles/mapbox/streets-v12",
-  dark: "mapbox://styles/mapbox/dark-v11",
-};
 // The app clusters markers and offsets the camera in this projection.
 const PROJECTION = "mercator";
 const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -43,6 +39,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
   const { contentInsets = NO_INSETS, isInteractive, themeName } = props;
   const { onLoadStateChange, onMapLongPress, onMapPress, onViewportChange } = props;
   const mapRef = useRef<MapView>(null);
+  const mapStyle = useMapStyle(themeName, props.isOnline);
   const safeAreaInsets = useSafeAreaInsets();
 
   // Mapbox measures the logo and attribution from the safe area on iOS, from the edge on Android.
@@ -57,10 +54,23 @@ export function MapboxMap(props: MapViewProps): ReactElement {
     readViewport(mapRef.current).then(onViewportChange, () => undefined);
   }
 
+  function reportLoad(): void {
+    if (!mapStyle.isBlank) onLoadStateChange?.("loaded");
+  }
+
   function handleStyleLoad(): void {
     // These styles declare a globe. Android overrides it after each load, but iOS only when it
     // receives props.
     if (Platform.OS === "ios") mapRef.current?.setNativeProps({ projection: PROJECTION });
+    mapStyle.recordStyleLoad();
+    // Mapbox may have sent its one `onDidFinishLoadingMap` for the blank style.
+    if (mapStyle.hasFailed) reportLoad();
+    reportInitialViewport();
+  }
+
+  function handleLoadError(): void {
+    mapStyle.recordLoadError();
+    onLoadStateChange?.("failed");
     reportInitialViewport();
   }
 
@@ -68,7 +78,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
     <MapView
       ref={mapRef}
       style={styles.map}
-      styleURL={STYLE_URLS[themeName]}
+      {...mapStyle.styleProps}
       projection={PROJECTION}
       localizeLabels={{ locale: props.language }}
       // A SurfaceView ignores rounded corners and screen transitions on Android.
@@ -84,11 +94,8 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       onLongPress={({ geometry }) => onMapLongPress?.(convertFromPosition(geometry.coordinates))}
       onCameraChanged={({ properties }) => onViewportChange?.(convertToViewport(properties))}
       onDidFinishLoadingStyle={handleStyleLoad}
-      onDidFinishLoadingMap={() => onLoadStateChange?.("loaded")}
-      onMapLoadingError={() => {
-        onLoadStateChange?.("failed");
-        reportInitialViewport();
-      }}
+      onDidFinishLoadingMap={reportLoad}
+      onMapLoadingError={handleLoadError}
     >
       <CameraController camera={props.camera} contentInsets={contentInsets} />
       {/* Layers stack in mount order, so each stays mounted even when it has no features. */}

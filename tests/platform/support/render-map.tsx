@@ -11,6 +11,7 @@ const DEFAULT_PROPS: MapViewProps = {
   camera: { center: { lat: 35, lng: 135.7 }, zoom: 12 },
   markers: [],
   isInteractive: true,
+  isOnline: true,
   language: "en",
   themeName: "light",
 };
