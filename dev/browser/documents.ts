@@ -53,6 +53,7 @@ export function createDocuments(device: SimulatedDevice): DocumentService {
     },
     deleteTemporaryFiles: async () => void (await createEmptyDirectory()),
     async shareFile(uri) {
+      if (!device.switches.getState().canOpenApps) throw new Error(`No app can receive ${uri}.`);
       const download = fileNamesByUri.get(uri) ?? "photo.jpg";
       Object.assign(document.createElement("a"), { href: uri, download }).click();
     },

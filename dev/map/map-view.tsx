@@ -14,18 +14,21 @@ import { MapPin } from "./map-pin";
 import { MAP_COLORS } from "./map-style";
 import { useMap } from "./use-map";
 
-/** Stands in for Mapbox. It loads no tiles, and reports a failed load while the device is offline. */
+/** Stands in for Mapbox. It loads no tiles, and reports a failed load when switches say so. */
 export function MapView(props: MapViewProps): ReactElement {
   const { markers, selectedMarkerId, userPosition, isInteractive, themeName } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const { map, zoom, isIdle } = useMap(containerRef, props);
   const labelledIds = selectLabelledIds(markers, zoom, selectedMarkerId);
 
-  const isOffline = useStore(device.switches, (switches) => switches.isOffline);
+  const isUnreachable = useStore(
+    device.switches,
+    (switches) => switches.isOffline || switches.isMapServiceDown,
+  );
   const reportLoadState = useEffectEvent((hasFailed: boolean) =>
     props.onLoadStateChange?.(hasFailed ? "failed" : "loaded"),
   );
-  useEffect(() => reportLoadState(isOffline), [isOffline]);
+  useEffect(() => reportLoadState(isUnreachable), [isUnreachable]);
 
   return (
     <div

@@ -9,6 +9,8 @@ const CHECKBOXES = [
   ["isOffline", "Offline"],
   ["isLocationEnabled", "Location services"],
   ["hasDialer", "Can make calls"],
+  ["canOpenApps", "Can open other apps"],
+  ["isMapServiceDown", "Map service down"],
   ["isDiskFull", "Disk full"],
 ] as const;
 

@@ -21,6 +21,10 @@ export type DeviceSwitches = {
   /** While null the device has no fix, and a request for the current position never settles. */
   position: Coordinates | null;
   hasDialer: boolean;
+  /** While false, opening a link or the share sheet fails. */
+  canOpenApps: boolean;
+  /** Makes the map fail to load although the device is online. */
+  isMapServiceDown: boolean;
   isDiskFull: boolean;
   /** Brings up the loading and error states of screens. */
   databaseFault: "none" | "stall" | "error";
@@ -53,6 +57,8 @@ const DEFAULT_SWITCHES: DeviceSwitches = {
   isLocationEnabled: true,
   position: KYOTO_POSITION,
   hasDialer: true,
+  canOpenApps: true,
+  isMapServiceDown: false,
   isDiskFull: false,
   databaseFault: "none",
   textScale: 1,
@@ -87,7 +93,8 @@ export function createSimulatedDevice(initialSwitches: Partial<DeviceSwitches>):
     handoffs,
     links: {
       async openUrl(url) {
-        if (url.startsWith("tel:") && !switches.getState().hasDialer) {
+        const { canOpenApps, hasDialer } = switches.getState();
+        if (!canOpenApps || (url.startsWith("tel:") && !hasDialer)) {
           throw new Error(`No app handles ${url}.`);
         }
         recordHandoff("openedUrls", url);

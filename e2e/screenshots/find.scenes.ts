@@ -64,6 +64,11 @@ defineScene("map-offline", async (app, capture) => {
   await app.getText("map.offline.title").waitFor();
 });
 
+defineScene("map-service-down", async (app) => {
+  await app.open({ switches: { isMapServiceDown: true } });
+  await app.getText("map.failed.title").waitFor();
+});
+
 defineScene("list-empty", async (app, capture) => {
   await app.open({ route: "/list?prefectureCode=26", seed });
   await app.page.getByRole("button", { name: /八坂神社/ }).waitFor();

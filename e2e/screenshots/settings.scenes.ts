@@ -22,7 +22,7 @@ async function answerUploads(app: AppDriver, status: number) {
   await app.page.route("**/api/visits/*", (route) => route.fulfill({ status, json: {} }));
 }
 
-defineScene("settings-delete-all", async (app, capture) => {
+defineScene("settings-deleted", async (app, capture) => {
   await app.open({ route: "/settings", seed });
   await app.page.getByText(app.t("settings.catalogue.upToDate")).waitFor();
   await capture("settings");
@@ -47,7 +47,9 @@ defineScene("settings-delete-all", async (app, capture) => {
   await capture("privacy");
   await app.getButton("common.back").click();
   await app.getText("deleteAll.action").click();
-  await app.getDialogButton("deleteAll.confirm").waitFor();
+  await capture("settings-delete-all", app.getDialogButton("deleteAll.confirm"));
+  await app.getDialogButton("deleteAll.confirm").click();
+  await app.getText("deleteAll.done.device").waitFor();
 });
 
 defineScene("visits-session-expired", async (app, capture) => {

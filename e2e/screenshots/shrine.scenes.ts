@@ -25,6 +25,10 @@ defineScene("shrine-call-fallback", async (app, capture) => {
   await app.open({ route: "/shrine/meiji-jingu", switches: { hasDialer: false, isOffline: true } });
   await app.getButton("detail.record").waitFor();
   await capture("shrine-offline");
+  await app.setSwitches({ canOpenApps: false });
+  await app.getButton("detail.directions").click();
+  await capture("shrine-link-fallback", app.getDialogButton("link.copyLink"));
+  await app.getDialogButton("common.close").click();
   await app.getButton("detail.call").click();
   await app.getDialogButton("link.copyNumber").waitFor();
 });

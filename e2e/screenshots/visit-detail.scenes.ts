@@ -70,7 +70,7 @@ defineScene("album-empty", async (app) => {
   await app.getText("photo.album.empty.title").waitFor();
 });
 
-defineScene("album-viewer", async (app, capture) => {
+defineScene("album-share-failed", async (app, capture) => {
   const visits: SeedVisit[] = [
     {
       shrine: SHRINE_NAME,
@@ -84,5 +84,8 @@ defineScene("album-viewer", async (app, capture) => {
   await goshuinTile.waitFor();
   await capture("album");
   await goshuinTile.click();
-  await app.getButton("common.share").waitFor();
+  await capture("album-viewer", app.getButton("common.share"));
+  await app.setSwitches({ canOpenApps: false });
+  await app.getButton("common.share").click();
+  await app.getText("photo.viewer.shareFailed").waitFor();
 });

@@ -46,7 +46,7 @@ defineScene("editor-seal", async (app, capture) => {
   await app.page.getByText("初上陸").waitFor();
 });
 
-defineScene("editor-crop", async (app, capture) => {
+defineScene("editor-crop-failed", async (app, capture) => {
   const visit: SeedVisit = {
     shrine: SHRINE_NAME,
     visitDate: "2026-01-03",
@@ -61,6 +61,10 @@ defineScene("editor-crop", async (app, capture) => {
   await capture("editor-photo-menu");
   await app.getMenuItem("photo.action.crop").click();
   await app.page.getByRole("radio", { name: app.t("photo.crop.shape.goshuin") }).click();
+  await capture("editor-crop");
+  await app.setSwitches({ isDiskFull: true });
+  await app.getButton("common.done").click();
+  await app.getText("photo.failure.diskFull").waitFor();
 });
 
 defineScene("editor-waiting-draft", async (app, capture) => {
