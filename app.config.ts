@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: "1",
+    buildNumber: "2",
     icon: { light: "./assets/images/icon.png", dark: "./assets/images/icon-dark.png" },
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...englishTexts.ios, CFBundleAllowMixedLocalizations: true },
@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/monochrome-icon.png",
