@@ -37,7 +37,7 @@ export type Database = {
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
-  PRAGMA cache_size = -16000;
+  PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
 
 function createQueryBuilder(execute: StatementExecutor): QueryBuilder {

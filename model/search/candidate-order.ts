@@ -15,7 +15,8 @@ export const VECTOR_SCALE = 1e9;
 
 /** Truncation moves a chord by less than √3 / `VECTOR_SCALE`, so closer keys may be out of order. */
 const KEY_TOLERANCE = 4 / VECTOR_SCALE;
-const BATCH_GROWTH_FACTOR = 4;
+/** Bounds the rows that a batch returns beyond the end of a page. */
+const MAX_BATCH_SIZE = 400;
 
 /** Returns the function that gives a shrine's rank by name, or its chord to the query's origin. */
 export function createKeyGetter(
@@ -47,7 +48,7 @@ function findUpperBound(keys: number[], count: number): number {
 }
 
 /**
- * Splits shrine `numbers` into batches of growing size. Every shrine of a batch sorts before every
+ * Splits shrine `numbers` into batches that double in size. Every shrine of a batch sorts before every
  * shrine of the next; within a batch they are unsorted.
  */
 export function* splitIntoOrderedBatches(
@@ -58,8 +59,8 @@ export function* splitIntoOrderedBatches(
   const keys = numbers.map(getKey);
   let lowerBound = -Infinity;
   let yieldedCount = 0;
-  for (let size = firstBatchSize; yieldedCount < numbers.length; size *= BATCH_GROWTH_FACTOR) {
-    const upperBound = findUpperBound(keys, yieldedCount + size);
+  for (let size = firstBatchSize; yieldedCount < numbers.length; size *= 2) {
+    const upperBound = findUpperBound(keys, yieldedCount + Math.min(size, MAX_BATCH_SIZE));
     const batch = numbers.filter((_, index) => {
       const key = keys[index] ?? Infinity;
       return key > lowerBound && key <= upperBound;

@@ -5,7 +5,11 @@ import { createKeyGetter, splitIntoOrderedBatches } from "@/model/search/candida
 import { getSortOrigin, type ShrineCursor, type ShrineQuery } from "@/model/search/shrine-query";
 import { getSearchIndex } from "@/store/catalogue/search-index";
 import { buildCandidateSource, findCandidates } from "@/store/catalogue/shrine-candidates";
-import { buildLimit, buildMatchCondition } from "@/store/catalogue/shrine-conditions";
+import {
+  buildFilterCondition,
+  buildLimit,
+  buildTextCondition,
+} from "@/store/catalogue/shrine-conditions";
 import { createCursor, selectSummaries, type SortedShrine } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
 import { cacheUntilCommit } from "@/store/read-cache";
@@ -62,10 +66,12 @@ function buildSortValue(query: ShrineQuery): SQL {
   return sql.raw(`sort_key_${query.language}`);
 }
 
-function selectPage(
+/** Selects the rows of `source` that match the text and follow the cursor. */
+function selectMatches(
   reader: QueryBuilder,
-  { query, patterns, cursor, limit }: PageRequest,
-  source: SQL = sql`shrines`,
+  { query, patterns, cursor }: PageRequest,
+  source: SQL,
+  furtherClauses?: SQL,
 ): Promise<SortedShrine[]> {
   const cursorCondition = cursor
     ? sql`and (sort_value, shrines.id) > (${cursor.sortValue}, ${cursor.id})`
@@ -73,8 +79,21 @@ function selectPage(
   return selectSummaries(
     reader,
     sql`${buildSortValue(query)} as sort_value`,
-    sql`from ${source} where ${buildMatchCondition(query, patterns)} ${cursorCondition}
-      order by sort_value, shrines.id limit ${buildLimit(limit)}`,
+    sql`from ${source} where ${buildTextCondition(patterns)} ${cursorCondition} ${furtherClauses}`,
+  );
+}
+
+function selectPage(
+  reader: QueryBuilder,
+  request: PageRequest,
+  source: SQL = sql`shrines`,
+): Promise<SortedShrine[]> {
+  return selectMatches(
+    reader,
+    request,
+    source,
+    sql`and ${buildFilterCondition("shrines", request.query)}
+      order by sort_value, shrines.id limit ${buildLimit(request.limit)}`,
   );
 }
 
@@ -103,8 +122,8 @@ async function selectNearestPage(
   return [...rows, ...laterRows];
 }
 
-/** Orders `candidates` in memory, and reads their rows in batches until the page is full. */
-async function selectCandidatePage(
+/** Reads the rows of `candidates` in ordered batches until there are enough for the page. */
+async function selectCandidateRows(
   reader: QueryBuilder,
   request: PageRequest,
   candidates: number[],
@@ -112,23 +131,22 @@ async function selectCandidatePage(
   const getKey = createKeyGetter(await getSearchIndex(reader), request.query);
   const rows: SortedShrine[] = [];
   for (const batch of splitIntoOrderedBatches(candidates, getKey, request.limit)) {
-    const limit = request.limit - rows.length;
-    rows.push(...(await selectPage(reader, { ...request, limit }, buildCandidateSource(batch))));
-    if (rows.length === request.limit) break;
+    rows.push(...(await selectMatches(reader, request, buildCandidateSource(batch))));
+    if (rows.length >= request.limit) break;
   }
   return rows;
 }
 
 /**
- * Returns the catalogue's matches after `cursor`. When nothing narrows the catalogue to candidates,
- * the shrines are scanned in order until the page is full.
+ * Returns at least the first `limit` of the catalogue's matches after `cursor`. Candidates' rows are
+ * left for the caller to sort. Without candidates, the shrines are scanned and returned in order.
  */
 export async function selectCataloguePage(
   reader: QueryBuilder,
   request: PageRequest,
 ): Promise<SortedShrine[]> {
   const candidates = await findCandidates(reader, request.query, request.patterns);
-  if (candidates) return selectCandidatePage(reader, request, candidates);
+  if (candidates) return selectCandidateRows(reader, request, candidates);
   const position = getSortOrigin(request.query);
   return position
     ? selectNearestPage(reader, request, convertToUnitVector(position), FIRST_BLOCK_COUNT)

@@ -1,11 +1,15 @@
 import { sql, type SQL } from "drizzle-orm";
-import { compact } from "es-toolkit";
+import { compact, memoize } from "es-toolkit";
 
 import type { ShrineQuery } from "@/model/search/shrine-query";
+import { getSearchIndex } from "@/store/catalogue/search-index";
 import { SAVED_SHRINE_IDS, VISITED_SHRINE_IDS } from "@/store/catalogue/shrine-conditions";
 import { findNameCandidates } from "@/store/catalogue/text-candidates";
 import type { QueryBuilder } from "@/store/database";
 import { cacheUntilCommit } from "@/store/read-cache";
+
+/** A scan fills a page of a filter that more shrines pass sooner than they can be ordered. */
+const MAX_CANDIDATE_SHARE = 0.2;
 
 async function selectNumbers(reader: QueryBuilder, condition: SQL): Promise<Set<number>> {
   // One JSON value leaves SQLite faster than a row for each shrine.
@@ -23,9 +27,26 @@ const getSavedNumbers = cacheUntilCommit((reader) =>
   selectNumbers(reader, sql`id in (${SAVED_SHRINE_IDS})`),
 );
 
+const createPrefectureRead = memoize((prefectureCode: number) =>
+  cacheUntilCommit(
+    (reader) => selectNumbers(reader, sql`prefecture_code = ${prefectureCode}`),
+    "catalogue",
+  ),
+);
+
+/** Returns null unless `filterSet` is a small part of the catalogue. */
+async function listSelectiveNumbers(
+  reader: QueryBuilder,
+  filterSet: Set<number> | undefined,
+): Promise<number[] | null> {
+  if (!filterSet) return null;
+  const shrineCount = (await getSearchIndex(reader)).nameRanks.en.length;
+  return filterSet.size <= MAX_CANDIDATE_SHARE * shrineCount ? [...filterSet] : null;
+}
+
 /**
- * Returns the numbers of catalogue shrines that include every match, or null when neither the text
- * nor a filter narrows the catalogue.
+ * Returns the numbers of the shrines that pass the filters and may match `patterns`, or null when
+ * neither the text nor a filter narrows the catalogue.
  */
 export async function findCandidates(
   reader: QueryBuilder,
@@ -35,12 +56,10 @@ export async function findCandidates(
   const filterSets = compact([
     isSavedOnly && (await getSavedNumbers(reader)),
     visitedFilter === "visited" && (await getVisitedNumbers(reader)),
-    prefectureCode !== null &&
-      (await selectNumbers(reader, sql`prefecture_code = ${prefectureCode}`)),
+    prefectureCode !== null && (await createPrefectureRead(prefectureCode)(reader)),
   ]);
   const textNumbers = patterns.length > 0 ? await findNameCandidates(reader, patterns) : null;
-  const [firstSet] = filterSets;
-  const numbers = textNumbers ?? (firstSet && [...firstSet]);
+  const numbers = textNumbers ?? (await listSelectiveNumbers(reader, filterSets[0]));
   if (!numbers) return null;
 
   const includedNumbers = filterSets.reduce(

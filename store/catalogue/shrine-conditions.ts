@@ -43,6 +43,11 @@ export function buildPatternCondition(
   return or(...patterns.map(SUBSTRING_TESTS[column])) ?? sql`false`;
 }
 
+/** Matches the rows of `shrines` whose name holds one of `patterns`, or all when there is none. */
+export function buildTextCondition(patterns: string[]): SQL {
+  return patterns.length === 0 ? sql`true` : buildPatternCondition("name_terms", patterns);
+}
+
 /** Matches the rows of `shrines` whose name, reading or alias holds one of `patterns`. */
 export function buildTermsCondition(patterns: string[]): SQL {
   const isNameMatch = buildPatternCondition("name_terms", patterns);
@@ -67,13 +72,6 @@ export function buildFilterCondition(
   return sql`coalesce(prefecture_code = ${prefectureCode}, true)
     and (${isVisited} is null or ${buildVisitedCondition(`${table}.id`)} = ${isVisited})
     and (not ${Number(isSavedOnly)} or ${buildSavedCondition(`${table}.id`)})`;
-}
-
-/** Matches the rows of `shrines` that pass the filters and whose name holds one of `patterns`. */
-export function buildMatchCondition(query: ShrineQuery, patterns: string[]): SQL {
-  const filterCondition = buildFilterCondition("shrines", query);
-  if (patterns.length === 0) return filterCondition;
-  return sql`${buildPatternCondition("name_terms", patterns)} and ${filterCondition}`;
 }
 
 /** SQLite prepares a statement again on every run if its LIMIT is a bare parameter. */

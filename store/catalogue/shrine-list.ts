@@ -15,7 +15,7 @@ import { createSortKey } from "@/model/search/sort-keys";
 import type { ShrineSummary } from "@/model/shrine";
 import { selectCataloguePage } from "@/store/catalogue/catalogue-page";
 import { buildCandidateSource, findCandidates } from "@/store/catalogue/shrine-candidates";
-import { buildFilterCondition, buildMatchCondition } from "@/store/catalogue/shrine-conditions";
+import { buildFilterCondition, buildTextCondition } from "@/store/catalogue/shrine-conditions";
 import {
   createCursor,
   listCustomSummaries,
@@ -83,7 +83,7 @@ export async function countShrines(reader: QueryBuilder, query: ShrineQuery): Pr
     patterns.length === 0 && !hasFilter(query)
       ? sql`select total(shrine_count) from catalogue_meta`
       : sql`select count(*) from ${buildCandidateSource(candidates)}
-          where ${buildMatchCondition(query, patterns)}`,
+          where ${buildTextCondition(patterns)} and ${buildFilterCondition("shrines", query)}`,
   );
   return catalogueCount + (await listCustomMatches(reader, query, patterns)).length;
 }
