@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   "p-limit",
   "quick-lru",
   "quickselect",
+  "sql-template-tag",
   "yocto-queue",
 ];
 

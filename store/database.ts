@@ -1,10 +1,11 @@
 import { Mutex } from "async-mutex";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { Sql } from "sql-template-tag";
 
 import { applyMigrations } from "@/store/migrations/apply-migrations";
 import { MIGRATIONS } from "@/store/migrations/migration-list";
 import { enableReadCache } from "@/store/read-cache";
-import type { SqliteConnection } from "@/store/sqlite-connection";
+import type { SqliteConnection, SqlValue } from "@/store/sqlite-connection";
 import {
   createCachingExecutor,
   executeStatement,
@@ -12,7 +13,15 @@ import {
 } from "@/store/statements";
 import { runTransaction } from "@/store/transaction";
 
-export type QueryBuilder = SqliteRemoteDatabase;
+/**
+ * Drizzle, and two methods for statements that are built with sql-template-tag. Search and the map
+ * use these, because Drizzle takes nearly as long to render such a statement as SQLite to run it.
+ */
+export type QueryBuilder = SqliteRemoteDatabase & {
+  selectRows<Row extends unknown[]>(statement: Sql): Promise<Row[]>;
+  /** For a statement that returns one row of one column. */
+  selectValue<Value>(statement: Sql): Promise<Value>;
+};
 
 /**
  * Says who reacts to a commit. Screens reload after all but "internal" (drafts, staging tables),
@@ -41,11 +50,19 @@ const CONNECTION_SETTINGS = `
   PRAGMA temp_store = MEMORY;`;
 
 function createQueryBuilder(execute: StatementExecutor): QueryBuilder {
-  return drizzle(async (sql, parameters, method) => {
+  const drizzleBuilder = drizzle(async (sql, parameters, method) => {
     const rows = await execute(sql, parameters);
     // For "get" Drizzle expects the first row, or undefined, in place of the row list.
     return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
   });
+  function selectRows<Row>({ sql, values }: Sql): Promise<Row[]> {
+    return execute(sql, values as SqlValue[]) as Promise<Row[]>;
+  }
+  async function selectValue<Value>(statement: Sql): Promise<Value> {
+    const [row] = await selectRows<Value[]>(statement);
+    return row?.[0] as Value;
+  }
+  return Object.assign(drizzleBuilder, { selectRows, selectValue });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { sql, type SQL } from "drizzle-orm";
+import sql, { empty, raw, type Sql } from "sql-template-tag";
 
 import { convertToUnitVector, type UnitVector } from "@/model/catalogue-blocks";
 import { createKeyGetter, splitIntoOrderedBatches } from "@/model/search/candidate-order";
@@ -26,11 +26,11 @@ const FIRST_BLOCK_COUNT = 10;
 const BLOCK_GROWTH_FACTOR = 3;
 
 const countBlocks = cacheUntilCommit(async (reader) => {
-  const [blockCount] = await reader.get<[number]>(sql`select count(*) from shrine_blocks`);
+  const blockCount = await reader.selectValue<number>(sql`select count(*) from shrine_blocks`);
   return blockCount;
 }, "catalogue");
 
-function buildSquaredChord({ x, y, z }: UnitVector): SQL {
+function buildSquaredChord({ x, y, z }: UnitVector): Sql {
   return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z})`;
 }
 
@@ -42,7 +42,7 @@ function buildBlockSource(
   origin: UnitVector,
   cursor: ShrineCursor | null,
   blockCount: number,
-): SQL {
+): Sql {
   const reachesCursor = cursor
     ? sql`(dx + half_x) * (dx + half_x) + (dy + half_y) * (dy + half_y)
         + (dz + half_z) * (dz + half_z) >= ${cursor.sortValue}`
@@ -60,22 +60,22 @@ function buildBlockSource(
       and ${buildSquaredChord(origin)} < distance_limit`;
 }
 
-function buildSortValue(query: ShrineQuery): SQL {
+function buildSortValue(query: ShrineQuery): Sql {
   const position = getSortOrigin(query);
   if (position) return buildSquaredChord(convertToUnitVector(position));
-  return sql.raw(`sort_key_${query.language}`);
+  return raw(`sort_key_${query.language}`);
 }
 
 /** Selects the rows of `source` that match the text and follow the cursor. */
 function selectMatches(
   reader: QueryBuilder,
   { query, patterns, cursor }: PageRequest,
-  source: SQL,
-  furtherClauses?: SQL,
+  source: Sql,
+  furtherClauses: Sql = empty,
 ): Promise<SortedShrine[]> {
   const cursorCondition = cursor
     ? sql`and (sort_value, shrines.id) > (${cursor.sortValue}, ${cursor.id})`
-    : undefined;
+    : empty;
   return selectSummaries(
     reader,
     sql`${buildSortValue(query)} as sort_value`,
@@ -86,7 +86,7 @@ function selectMatches(
 function selectPage(
   reader: QueryBuilder,
   request: PageRequest,
-  source: SQL = sql`shrines`,
+  source: Sql = sql`shrines`,
 ): Promise<SortedShrine[]> {
   return selectMatches(
     reader,

@@ -1,10 +1,11 @@
-import { and, or, sql, type SQL } from "drizzle-orm";
+import sql, { join, raw, type Sql } from "sql-template-tag";
 
 import { FAMOUS_PROMINENCE } from "@/model/catalogue";
 import { createLooseInterpretations, type SearchToken } from "@/model/search/loose-search";
 import type { SearchSuggestion, ShrineQuery } from "@/model/search/shrine-query";
 import { buildCandidateSource } from "@/store/catalogue/shrine-candidates";
 import {
+  buildAnyCondition,
   buildFilterCondition,
   buildLimit,
   buildPatternCondition,
@@ -17,13 +18,15 @@ import type { QueryBuilder } from "@/store/database";
 const MAX_SUGGESTION_COUNT = 50;
 
 /** Every token matches the name or the area, and at least one matches the name. */
-function buildInterpretationCondition(tokens: SearchToken[]): SQL | undefined {
-  return and(
-    buildTermsCondition(tokens.flatMap((token) => token.namePatterns)),
-    ...tokens.map(({ namePatterns, areaPatterns }) =>
-      or(buildTermsCondition(namePatterns), buildPatternCondition("area_terms", areaPatterns)),
-    ),
+function buildInterpretationCondition(tokens: SearchToken[]): Sql {
+  const tokenConditions = tokens.map(({ namePatterns, areaPatterns }) =>
+    buildAnyCondition([
+      buildTermsCondition(namePatterns),
+      buildPatternCondition("area_terms", areaPatterns),
+    ]),
   );
+  const isNameMatch = buildTermsCondition(tokens.flatMap((token) => token.namePatterns));
+  return join([isNameMatch, ...tokenConditions], " and ");
 }
 
 /** Suggests shrines for text that matches no name or alias as a whole, best known first. */
@@ -45,8 +48,8 @@ export async function findLooseSuggestions(
     sql`+prominence as rank`,
     sql`from ${buildCandidateSource(candidates)} cross join shrine_details using (number)
       where ${buildTermsCondition(shortestPatterns)} and ${buildFilterCondition("shrines", query)}
-        and ${or(...interpretations.map(buildInterpretationCondition))}
-      order by rank desc, ${sql.raw(`sort_key_${query.language}`)}
+        and ${buildAnyCondition(interpretations.map(buildInterpretationCondition))}
+      order by rank desc, ${raw(`sort_key_${query.language}`)}
       limit ${buildLimit(MAX_SUGGESTION_COUNT)}`,
   );
   return rows.map(({ shrine, value: prominence }) => ({

@@ -1,4 +1,4 @@
-import { sql, type SQL } from "drizzle-orm";
+import sql, { type Sql } from "sql-template-tag";
 
 import type { PinStatus } from "@/model/map";
 import type { ShrineGroup } from "@/model/map-clusters";
@@ -20,7 +20,7 @@ const PIN_STATUS = sql`case
   else 'unvisited' end`;
 
 /** Selects the shrines of the loaded cells from `source`, as rows shaped like `map_cells`. */
-function buildShrineCells({ loadedCells, cellSize }: MapGrid, source: SQL): SQL {
+function buildShrineCells({ loadedCells, cellSize }: MapGrid, source: Sql): Sql {
   const size = sql`cast(${cellSize} as integer)`;
   return sql`select ${PIN_STATUS} as status, map_x / ${size} as cell_x, map_y / ${size} as cell_y,
       1 as shrine_count, map_x as map_x_sum, map_y as map_y_sum, number as number_sum
@@ -30,7 +30,7 @@ function buildShrineCells({ loadedCells, cellSize }: MapGrid, source: SQL): SQL 
 }
 
 /** Zoomed in, the viewport holds few shrines, so they are read from the blocks that it touches. */
-function buildNearCells(grid: MapGrid): SQL {
+function buildNearCells(grid: MapGrid): Sql {
   const { loadedCells, cellSize } = grid;
   return buildShrineCells(
     grid,
@@ -41,7 +41,7 @@ function buildNearCells(grid: MapGrid): SQL {
 }
 
 /** Zoomed out, the grey cells are the precomputed totals minus the visited and saved shrines. */
-function buildFarCells(grid: MapGrid): SQL {
+function buildFarCells(grid: MapGrid): Sql {
   const { zoom, loadedCells } = grid;
   const markedShrines = sql`shrines where id in (${VISITED_SHRINE_IDS} union all ${SAVED_SHRINE_IDS})`;
   return sql`with marked as materialized (${buildShrineCells(grid, markedShrines)})
@@ -62,7 +62,7 @@ export async function listCatalogueGroups(
   visitedFilter: VisitedFilter,
 ): Promise<ShrineGroup[]> {
   const cells = grid.zoom > MAX_PRECOMPUTED_ZOOM ? buildNearCells(grid) : buildFarCells(grid);
-  const rows = await reader.values<GroupRow>(sql`
+  const rows = await reader.selectRows<GroupRow>(sql`
     select status, sum(shrine_count), sum(map_x_sum) / sum(shrine_count),
       sum(map_y_sum) / sum(shrine_count), sum(number_sum)
     from (${cells})

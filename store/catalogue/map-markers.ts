@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import sql from "sql-template-tag";
 
 import type { Language } from "@/model/language";
 import { createShrineMarker, type MapMarker, type MapViewport } from "@/model/map";

@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
 import { partition, uniqBy } from "es-toolkit";
+import sql from "sql-template-tag";
 
 import { FAMOUS_PROMINENCE, WELL_KNOWN_PROMINENCE } from "@/model/catalogue";
 import {
@@ -94,7 +94,7 @@ async function selectRankedMatches(
 async function hasNameMatch(reader: QueryBuilder, patterns: string[]): Promise<boolean> {
   const candidates = await findNameCandidates(reader, patterns);
   if (!candidates) return true;
-  const [hasMatch] = await reader.get<[number]>(sql`select exists (
+  const hasMatch = await reader.selectValue<number>(sql`select exists (
     select 1 from ${buildCandidateSource(candidates)}
     where ${buildPatternCondition("name_terms", patterns)})`);
   return hasMatch === 1;

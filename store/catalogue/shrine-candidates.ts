@@ -1,5 +1,5 @@
-import { sql, type SQL } from "drizzle-orm";
 import { compact, memoize } from "es-toolkit";
+import sql, { type Sql } from "sql-template-tag";
 
 import type { ShrineQuery } from "@/model/search/shrine-query";
 import { getSearchIndex } from "@/store/catalogue/search-index";
@@ -11,9 +11,9 @@ import { cacheUntilCommit } from "@/store/read-cache";
 /** A scan fills a page of a filter that more shrines pass sooner than they can be ordered. */
 const MAX_CANDIDATE_SHARE = 0.2;
 
-async function selectNumbers(reader: QueryBuilder, condition: SQL): Promise<Set<number>> {
+async function selectNumbers(reader: QueryBuilder, condition: Sql): Promise<Set<number>> {
   // One JSON value leaves SQLite faster than a row for each shrine.
-  const [json] = await reader.get<[string]>(
+  const json = await reader.selectValue<string>(
     sql`select json_group_array(number) from shrines where ${condition}`,
   );
   return new Set<number>(JSON.parse(json));
@@ -72,7 +72,7 @@ export async function findCandidates(
 }
 
 /** Builds a FROM clause for the shrines of `numbers`, or for all when it is null. */
-export function buildCandidateSource(numbers: number[] | null): SQL {
+export function buildCandidateSource(numbers: number[] | null): Sql {
   if (!numbers) return sql`shrines`;
   // SQLite never reorders a cross join, so the numbers drive the query.
   return sql`json_each(${JSON.stringify(numbers)}) cross join shrines on shrines.number = value`;

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import sql from "sql-template-tag";
 
 import { calculateSquaredChord, convertToUnitVector } from "@/model/catalogue-blocks";
 import { createSearchPatterns } from "@/model/search/search-patterns";
@@ -27,7 +27,7 @@ import { cacheUntilCommit } from "@/store/read-cache";
 const PAGE_SIZE = 50;
 
 const hasCustomShrines = cacheUntilCommit(async (reader) => {
-  const rows = await reader.values(sql`select 1 from custom_shrines where deleted = 0 limit 1`);
+  const rows = await reader.selectRows(sql`select 1 from custom_shrines where deleted = 0 limit 1`);
   return rows.length > 0;
 });
 
@@ -79,7 +79,7 @@ export async function listShrines(
 export async function countShrines(reader: QueryBuilder, query: ShrineQuery): Promise<number> {
   const patterns = createSearchPatterns(query.text);
   const candidates = await findCandidates(reader, query, patterns);
-  const [catalogueCount] = await reader.get<[number]>(
+  const catalogueCount = await reader.selectValue<number>(
     patterns.length === 0 && !hasFilter(query)
       ? sql`select total(shrine_count) from catalogue_meta`
       : sql`select count(*) from ${buildCandidateSource(candidates)}

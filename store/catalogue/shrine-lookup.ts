@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, max } from "drizzle-orm";
+import sql from "sql-template-tag";
 
 import type { ShrineDetailFields } from "@/model/catalogue";
 import { calculateDistance, type Coordinates } from "@/model/geo";
@@ -10,7 +11,8 @@ import { buildList, buildSavedCondition } from "@/store/catalogue/shrine-conditi
 import { listShrines } from "@/store/catalogue/shrine-list";
 import { listCustomSummaries, selectSummaries } from "@/store/catalogue/shrine-summary";
 import type { QueryBuilder } from "@/store/database";
-import { customShrines, isLiveVisit, visits } from "@/store/user-tables";
+import { convertToDrizzle } from "@/store/drizzle-fragment";
+import { isLiveVisit, visits } from "@/store/user-tables";
 
 const MAX_PREFECTURE_DISTANCE_METRES = 50_000;
 
@@ -31,12 +33,12 @@ async function listUnlistedSummaries(
     .select({
       id: visits.shrineId,
       // With max(), SQLite takes the other columns from the latest visit.
-      updatedAt: sql`max(${visits.updatedAt})`,
+      updatedAt: max(visits.updatedAt),
       snapshot: visits.shrineSnapshot,
-      isSaved: buildSavedCondition("visits.shrine_id").mapWith(Boolean),
+      isSaved: convertToDrizzle(buildSavedCondition("visits.shrine_id")).mapWith(Boolean),
     })
     .from(visits)
-    .where(and(isLiveVisit, inArray(visits.shrineId, buildList(ids))))
+    .where(and(isLiveVisit, inArray(visits.shrineId, convertToDrizzle(buildList(ids)))))
     .groupBy(visits.shrineId);
   return rows.map(({ id, snapshot, isSaved }) => ({
     ...snapshot,
@@ -71,10 +73,7 @@ export async function getShrineSummaries(
   if (missingIds.length === 0) return summaries;
 
   const unlisted = await listUnlistedSummaries(reader, missingIds);
-  const custom = await listCustomSummaries(
-    reader,
-    inArray(customShrines.id, buildList(missingIds)),
-  );
+  const custom = await listCustomSummaries(reader, sql`id in ${buildList(missingIds)}`);
   for (const shrine of [...unlisted, ...custom]) summaries.set(shrine.id, shrine);
   return summaries;
 }
@@ -87,7 +86,7 @@ async function readGlossaryFields(
   const rows = await reader
     .select({ kind, key, entry: { nameEn, nameJa, descriptionEn, descriptionJa } })
     .from(glossaryEntries)
-    .where(inArray(key, buildList([...deities, rank ?? "", traditionId ?? ""])));
+    .where(inArray(key, [...deities, rank ?? "", traditionId ?? ""]));
   const findEntry = (entryKind: string, entryKey?: string): GlossaryEntry | undefined =>
     rows.find((row) => row.kind === entryKind && row.key === entryKey)?.entry;
 

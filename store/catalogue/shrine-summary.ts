@@ -1,9 +1,11 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
+import sql, { type Sql } from "sql-template-tag";
 
 import type { ShrineCursor } from "@/model/search/shrine-query";
 import type { ShrineSummary } from "@/model/shrine";
 import { buildSavedCondition, buildVisitedCondition } from "@/store/catalogue/shrine-conditions";
 import type { QueryBuilder } from "@/store/database";
+import { convertToDrizzle } from "@/store/drizzle-fragment";
 import { customShrines } from "@/store/user-tables";
 
 export type SortedShrine = { shrine: ShrineSummary; value: ShrineCursor["sortValue"] };
@@ -60,10 +62,10 @@ export function createCursor({ shrine, value }: SortedShrine): ShrineCursor {
 /** Selects catalogue shrines, each with the `value` of `column`. `clauses` starts with FROM. */
 export async function selectSummaries<Value>(
   reader: QueryBuilder,
-  column: SQL,
-  clauses: SQL,
+  column: Sql,
+  clauses: Sql,
 ): Promise<{ shrine: ShrineSummary; value: Value }[]> {
-  const rows = await reader.values<[Value, ...SummaryRow]>(
+  const rows = await reader.selectRows<[Value, ...SummaryRow]>(
     sql`select ${column}, ${SUMMARY_COLUMNS} ${clauses}`,
   );
   return rows.map(([value, ...row]) => ({ shrine: createSummary(row), value }));
@@ -72,7 +74,7 @@ export async function selectSummaries<Value>(
 /** Returns the user's own shrines. They are few, so callers search and sort them in memory. */
 export async function listCustomSummaries(
   reader: QueryBuilder,
-  condition?: SQL,
+  condition: Sql = sql`true`,
 ): Promise<ShrineSummary[]> {
   const rows = await reader
     .select({
@@ -81,11 +83,11 @@ export async function listCustomSummaries(
       prefectureCode: customShrines.prefectureCode,
       lat: customShrines.lat,
       lng: customShrines.lng,
-      isVisited: buildVisitedCondition("custom_shrines.id").mapWith(Boolean),
-      isSaved: buildSavedCondition("custom_shrines.id").mapWith(Boolean),
+      isVisited: convertToDrizzle(buildVisitedCondition("custom_shrines.id")).mapWith(Boolean),
+      isSaved: convertToDrizzle(buildSavedCondition("custom_shrines.id")).mapWith(Boolean),
     })
     .from(customShrines)
-    .where(and(eq(customShrines.deleted, false), condition));
+    .where(and(eq(customShrines.deleted, false), convertToDrizzle(condition)));
   return rows.map((row) => ({
     ...row,
     origin: "custom",

@@ -1,5 +1,5 @@
-import { sql, type SQL } from "drizzle-orm";
 import { union, uniq } from "es-toolkit";
+import sql, { type Sql } from "sql-template-tag";
 
 import { listLookupGrams, type GramField } from "@/model/search/gram-index";
 import { getSearchIndex } from "@/store/catalogue/search-index";
@@ -13,7 +13,7 @@ export async function buildGramQuery(
   reader: QueryBuilder,
   field: GramField,
   patterns: string[],
-): Promise<SQL> {
+): Promise<Sql> {
   const { commonGrams } = await getSearchIndex(reader);
   const gramLists = patterns.map((pattern) => listLookupGrams(pattern, commonGrams[field]));
   return sql`select shrine_numbers, is_rare from search_grams where rowid in (
@@ -29,7 +29,7 @@ export async function findNameCandidates(
   reader: QueryBuilder,
   patterns: string[],
 ): Promise<number[] | null> {
-  const rows = await reader.values<[string]>(await buildGramQuery(reader, "name", patterns));
+  const rows = await reader.selectRows<[string]>(await buildGramQuery(reader, "name", patterns));
   const lists = rows.map(([json]): number[] => JSON.parse(json));
   if (lists.some((numbers) => numbers.length === 0)) return null;
   return lists.length > 1 ? uniq(lists.flat()) : (lists[0] ?? []);
@@ -41,7 +41,7 @@ export async function findTermCandidates(
   patterns: string[],
 ): Promise<number[] | null> {
   const nameNumbers = await findNameCandidates(reader, patterns);
-  const rows = await reader.values<[json: string, isRare: number]>(
+  const rows = await reader.selectRows<[json: string, isRare: number]>(
     await buildGramQuery(reader, "highlight", patterns),
   );
   // A common gram of the aliases lists only the well-known shrines.

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import sql from "sql-template-tag";
 
 import { WELL_KNOWN_PROMINENCE } from "@/model/catalogue";
 import { TERM_START } from "@/model/search/search-terms";
@@ -13,7 +13,7 @@ import { cacheUntilCommit } from "@/store/read-cache";
 const MAX_SUGGESTION_COUNT = 3;
 
 const listWellKnownTerms = cacheUntilCommit(async (reader): Promise<ShrineTerm[]> => {
-  const rows = await reader.values<[number, string]>(sql`
+  const rows = await reader.selectRows<[number, string]>(sql`
     select number, name_terms || alias_terms from shrines
     where prominence >= ${WELL_KNOWN_PROMINENCE}`);
   return rows.flatMap(([number, terms]) =>

@@ -7,6 +7,7 @@ import { createNotesMatcher, type VisitFilter } from "@/model/timeline";
 import type { CalendarDate } from "@/model/visit";
 import { buildLimit, buildNameCondition } from "@/store/catalogue/shrine-conditions";
 import type { QueryBuilder } from "@/store/database";
+import { convertToDrizzle } from "@/store/drizzle-fragment";
 import {
   buildCursorCondition,
   buildRangeCondition,
@@ -56,7 +57,7 @@ function listSearchCandidates(
     from visits left join shrines on shrines.id = shrine_id
     where ${and(isLiveVisit, condition)}
       and (notes != '' or shrines.id is null or is_catalogue_match)
-    order by ${sql.join(NEWEST_VISIT_FIRST, sql`, `)} limit ${buildLimit(SEARCH_BATCH_SIZE)}`);
+    order by ${sql.join(NEWEST_VISIT_FIRST, sql`, `)} limit ${convertToDrizzle(buildLimit(SEARCH_BATCH_SIZE))}`);
 }
 
 function createCandidateCursor([id, visitDate, createdAt]: SearchCandidate): VisitCursor {
@@ -81,7 +82,7 @@ async function findMatchingIds(
   filter: VisitFilter,
   cursor: VisitCursor | null,
 ): Promise<string[]> {
-  const isCatalogueMatch = buildNameCondition(filter.text);
+  const isCatalogueMatch = convertToDrizzle(buildNameCondition(filter.text));
   const isMatch = createCandidateMatcher(filter.text);
   const ids: string[] = [];
   let batchCursor = cursor;
