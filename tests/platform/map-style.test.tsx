@@ -6,6 +6,9 @@ jest.mock("@rnmapbox/maps", () => require("@/tests/platform/support/mapbox-mock"
 
 const LIGHT_STYLE_URL = "mapbox://styles/mapbox/streets-v12";
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function emitEvents(...eventNames: string[]) {
   for (const eventName of eventNames) act(() => getMapProps()[eventName]());
 }
@@ -23,6 +26,23 @@ test("offline, a style that is not cached is replaced by one that needs no downl
 
   expect(getMapProps().styleURL).toBeUndefined();
   expect(JSON.parse(getMapProps().styleJSON)).toMatchObject({ version: 8, sources: {} });
+});
+
+test("offline, a style that neither loads nor fails is replaced after a timeout", () => {
+  renderMap({ isOnline: false });
+
+  act(() => jest.advanceTimersByTime(3000));
+
+  expect(getMapProps().styleJSON).toBeDefined();
+});
+
+test("offline, a cached style stays past the timeout", () => {
+  renderMap({ isOnline: false });
+  emitEvents("onDidFinishLoadingStyle");
+
+  act(() => jest.advanceTimersByTime(3000));
+
+  expect(getMapProps().styleURL).toBe(LIGHT_STYLE_URL);
 });
 
 test("the blank style does not count as a loaded map", () => {
@@ -49,10 +69,12 @@ test("the theme's style loads once the phone is online", () => {
   expect(onLoadStateChange).toHaveBeenLastCalledWith("loaded");
 });
 
-test("the other theme's style is tried, since it may be cached", () => {
-  const { updateMap } = renderBlankMap();
+test("the other theme's style loads if it is cached", () => {
+  const { onLoadStateChange, updateMap } = renderBlankMap();
 
   updateMap({ themeName: "dark" });
+  emitEvents("onDidFinishLoadingStyle");
 
   expect(getMapProps().styleURL).toBe("mapbox://styles/mapbox/dark-v11");
+  expect(onLoadStateChange).toHaveBeenLastCalledWith("loaded");
 });

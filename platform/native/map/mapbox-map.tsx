@@ -63,7 +63,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
     // receives props.
     if (Platform.OS === "ios") mapRef.current?.setNativeProps({ projection: PROJECTION });
     mapStyle.recordStyleLoad();
-    // Mapbox may have sent its one `onDidFinishLoadingMap` for the blank style.
+    // Mapbox may have sent its one `onDidFinishLoadingMap` for an earlier style.
     if (mapStyle.hasFailed) reportLoad();
     reportInitialViewport();
   }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { COLORS, type ThemeName } from "@/constants/theme";
 
@@ -8,10 +8,13 @@ const STYLE_URLS: Record<ThemeName, string> = {
   dark: "mapbox://styles/mapbox/dark-v11",
 };
 
+/** Android reports no load error, so offline a style that takes this long counts as not cached. */
+const OFFLINE_TIMEOUT_MS = 3000;
+
 type MapStyle = {
   styleProps: { styleURL: string } | { styleJSON: string };
   isBlank: boolean;
-  /** True from a failure to load the theme's style until it has loaded. */
+  /** True from a failure to load a theme's style until one has loaded. */
   hasFailed: boolean;
   recordStyleLoad(): void;
   recordLoadError(): void;
@@ -37,8 +40,18 @@ function createBlankStyle(themeName: ThemeName): string {
 export function useMapStyle(themeName: ThemeName, isOnline: boolean): MapStyle {
   const [lastLoad, setLastLoad] = useState<{ themeName: ThemeName; isSuccess: boolean }>();
   const hasOutcome = lastLoad?.themeName === themeName;
-  const hasFailed = hasOutcome && !lastLoad.isSuccess;
-  const isBlank = hasFailed && !isOnline;
+  const hasFailed = lastLoad?.isSuccess === false;
+  const isBlank = hasOutcome && hasFailed && !isOnline;
+
+  useEffect(() => {
+    if (isOnline || hasOutcome) return;
+    const timer = setTimeout(
+      () => setLastLoad({ themeName, isSuccess: false }),
+      OFFLINE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isOnline, hasOutcome, themeName]);
+
   return {
     styleProps: isBlank
       ? { styleJSON: createBlankStyle(themeName) }
