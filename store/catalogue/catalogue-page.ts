@@ -71,7 +71,7 @@ function selectMatches(
   reader: QueryBuilder,
   { query, patterns, cursor }: PageRequest,
   source: Sql,
-  furtherClauses: Sql = empty,
+  additionalClauses: Sql = empty,
 ): Promise<SortedShrine[]> {
   const cursorCondition = cursor
     ? sql`and (sort_value, shrines.id) > (${cursor.sortValue}, ${cursor.id})`
@@ -79,7 +79,7 @@ function selectMatches(
   return selectSummaries(
     reader,
     sql`${buildSortValue(query)} as sort_value`,
-    sql`from ${source} where ${buildTextCondition(patterns)} ${cursorCondition} ${furtherClauses}`,
+    sql`from ${source} where ${buildTextCondition(patterns)} ${cursorCondition} ${additionalClauses}`,
   );
 }
 
@@ -122,7 +122,10 @@ async function selectNearestPage(
   return [...rows, ...laterRows];
 }
 
-/** Reads the rows of `candidates` in ordered batches until there are enough for the page. */
+/**
+ * Reads the rows of `candidates` in ordered batches until there are enough for the page. A catalogue
+ * swap meanwhile renumbers the shrines; its commit makes the screens discard that read.
+ */
 async function selectCandidateRows(
   reader: QueryBuilder,
   request: PageRequest,

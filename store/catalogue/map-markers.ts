@@ -22,7 +22,7 @@ function createCustomGroup(shrine: ShrineSummary): ShrineGroup {
 }
 
 /** Returns the catalogue shrines that are a group on their own, each with its number. */
-async function listLoneShrines(
+async function listUnclusteredShrines(
   reader: QueryBuilder,
   groups: ShrineGroup[],
 ): Promise<[number, ShrineSummary][]> {
@@ -49,7 +49,7 @@ export async function listMapMarkers(
   const groups = arrangeGroups([...catalogueGroups, ...customGroups], grid);
 
   const shrinesByKey = new Map<ShrineGroup["shrineKey"], ShrineSummary>([
-    ...(await listLoneShrines(reader, groups)),
+    ...(await listUnclusteredShrines(reader, groups)),
     ...customShrines.map((shrine) => [shrine.id, shrine] as const),
   ]);
   return groups.flatMap((group) => {

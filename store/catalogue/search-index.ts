@@ -37,5 +37,5 @@ async function readSearchIndex(reader: QueryBuilder): Promise<SearchIndex> {
   return { ...row, commonGrams: mapValues(row.commonGrams, (grams) => new Set(grams)) };
 }
 
-/** Loads at the first search or filter, so that a launch does not wait for it. */
+/** Loads on first use, so that a launch does not wait for it. */
 export const getSearchIndex = cacheUntilCommit(readSearchIndex, "catalogue");

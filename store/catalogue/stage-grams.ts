@@ -12,7 +12,7 @@ type TermIndex = {
 };
 
 const GRAM_FIELDS: GramField[] = ["name", "highlight"];
-/** The limits grow with the square root of the catalogue, which keeps the index near its size. */
+/** The limits on a name gram's shrines are these factors times √shrineCount. */
 const RARE_NAME_FACTOR = 1.5;
 /** Text that more names hold fills a page after a short scan. */
 const LISTED_NAME_FACTOR = 35;
