@@ -15,7 +15,10 @@
   z-index: 1;
 }
 
-.map [data-layer="location"],
+.map [data-layer="location"] {
+  z-index: 0;
+}
+
 .map [data-layer="selection"] {
   z-index: 2;
 }
