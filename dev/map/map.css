@@ -15,10 +15,7 @@
   z-index: 1;
 }
 
-.map [data-layer="location"] {
-  z-index: 0;
-}
-
+.map [data-layer="location"],
 .map [data-layer="selection"] {
   z-index: 2;
 }

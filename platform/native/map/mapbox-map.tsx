@@ -100,14 +100,13 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       <CameraController camera={props.camera} contentInsets={contentInsets} />
       {/* Layers stack in mount order, so each stays mounted even when it has no features. */}
       <RouteLayer route={props.route} themeName={themeName} />
-      {/* Below the markers the dot hides no count, and its halo still shows around one. */}
-      <UserPositionLayers userPosition={props.userPosition} themeName={themeName} />
       <MarkerLayers
         markers={props.markers}
         selectedMarkerId={props.selectedMarkerId}
         themeName={themeName}
         onMarkerPress={props.onMarkerPress}
       />
+      <UserPositionLayers userPosition={props.userPosition} themeName={themeName} />
     </MapView>
   );
 }
