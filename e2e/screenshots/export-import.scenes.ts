@@ -15,7 +15,7 @@ import { writeTemporaryFile } from "@/tests/support/temporary-files";
 
 import type { AppDriver } from "../support/app-driver";
 import { defineScene } from "../support/scene";
-import { signIn } from "../support/sign-in";
+import { restoreWithoutPhotos, signIn } from "../support/sign-in";
 import { getPhotoTile } from "../support/visit-steps";
 
 const seed: Seed = {
@@ -94,14 +94,8 @@ defineScene("export-share-failed", async (app, capture) => {
 });
 
 defineScene("export-ready-omitted", async (app, capture) => {
-  const email = `visitor-${randomUUID()}@example.com`;
   await app.open({ route: "/settings", seed });
-  await signIn(app, email);
-  await app.getText("backup.done").waitFor();
-  await app.getText("signOut.action").click();
-  await app.getDialogButton("deleteAll.confirm").click();
-  await app.page.route("**/api/photos/*", () => {});
-  await signIn(app, email);
+  await restoreWithoutPhotos(app);
   await app.getText("settings.exportImport").click();
 
   const banner = app.getText("archive.omitted.title", { count: 3 });

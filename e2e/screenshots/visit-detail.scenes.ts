@@ -4,7 +4,7 @@ import type { SeedVisit } from "@/dev/demo/seed";
 import { getSeedVisitId } from "@/dev/demo/seed-visit-id";
 
 import { defineScene } from "../support/scene";
-import { signIn } from "../support/sign-in";
+import { restoreWithoutPhotos, signIn } from "../support/sign-in";
 import { LONG_NAMED_SHRINE, SHRINE_ID, SHRINE_NAME } from "../support/visit-steps";
 
 const VISIT_ROUTE = `/visit/${getSeedVisitId(0)}`;
@@ -48,15 +48,9 @@ defineScene("visit-backup-failed", async (app, capture) => {
 });
 
 defineScene("visit-awaiting-download", async (app, capture) => {
-  const email = `visitor-${randomUUID()}@example.com`;
   const visit: SeedVisit = { shrine: SHRINE_NAME, pictures: ["day", "goshuin"] };
   await app.open({ route: "/settings", seed: { visits: [visit] } });
-  await signIn(app, email);
-  await app.getText("backup.done").waitFor();
-  await app.getText("signOut.action").click();
-  await app.getDialogButton("deleteAll.confirm").click();
-  await app.page.route("**/api/photos/*", () => {});
-  await signIn(app, email);
+  await restoreWithoutPhotos(app);
   await app.openTab("visits");
   await capture("visits-awaiting-download", app.page.getByRole("button", { name: SHRINE_NAME }));
   await app.page.getByRole("radio", { name: app.t("visits.view.goshuin") }).click();
