@@ -67,7 +67,8 @@ export function createFakePhone({ switches = {}, apiUrl }: FakePhoneOptions = {}
     documents,
     imagePicker: {
       ...device.photoPermissions,
-      pickImages: async (_source, maxCount) => picker.pickedImages.splice(0).slice(0, maxCount),
+      // Ignores `maxCount`, so that tests exercise the editor's own limit.
+      pickImages: async () => picker.pickedImages.splice(0),
       getInterruptedImages: async () => picker.interruptedImages.splice(0),
     },
     images: createNodeImages(),
